@@ -1,0 +1,43 @@
+import { ActivityFileError } from './activity-file-error';
+import { hasFitHeader } from './fit/read-fit-messages';
+
+const BYTES_PER_MEGABYTE = 1024 * 1024;
+
+export const MAX_FIT_BYTES = 10 * BYTES_PER_MEGABYTE;
+export const MAX_FILE_BYTES = 30 * BYTES_PER_MEGABYTE;
+export const MAX_ACTIVITY_COUNT = 50_000;
+
+/** Bounds the memory of skipped rows, which do not count as activities. */
+const MAX_ROW_COUNT = 2 * MAX_ACTIVITY_COUNT;
+
+function throwLimitError(message: string): never {
+  throw new ActivityFileError(message, 'limitExceeded');
+}
+
+/** `head` is the start of the file, and `byteCount` its size so far. */
+export function assertFileSize(head: Uint8Array, byteCount = head.length): void {
+  if (byteCount > MAX_FIT_BYTES && hasFitHeader(head)) {
+    throwLimitError('This FIT file is larger than the limit of 10 MB.');
+  }
+  if (byteCount > MAX_FILE_BYTES) throwLimitError('This file is larger than the limit of 30 MB.');
+}
+
+export function assertDecompressedSize(byteCount: number, maxByteCount = MAX_FILE_BYTES): void {
+  if (byteCount > maxByteCount) {
+    throwLimitError('Unpacked, this file is larger than the limit of 30 MB.');
+  }
+}
+
+export function assertActivityCount(activityCount: number): void {
+  if (activityCount > MAX_ACTIVITY_COUNT) {
+    throwLimitError('This file has more than the limit of 50,000 activities. Split it up.');
+  }
+}
+
+export function assertRowCount(rowCount: number): void {
+  if (rowCount > MAX_ROW_COUNT) {
+    throwLimitError(
+      'This file has more than 100,000 rows, and the limit is 50,000 activities. Split it up.',
+    );
+  }
+}
