@@ -3,6 +3,7 @@ import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { isValid } from 'date-fns/isValid';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
+import { compareText } from '../collections';
 
 /** A calendar date as `YYYY-MM-DD`, with no time zone. String order is chronological order. */
 export type LocalDate = string;
@@ -61,8 +62,7 @@ export function isInRange(date: LocalDate, range: DateRange): boolean {
 }
 
 export function compareByDate(first: { date: LocalDate }, second: { date: LocalDate }): number {
-  if (first.date === second.date) return 0;
-  return first.date < second.date ? -1 : 1;
+  return compareText(first.date, second.date);
 }
 
 /** Iterates by month, because one `Date` per day is too slow on Hermes for a series of years. */

@@ -1,0 +1,174 @@
+import { compareShallow, computed, computedStruct, makeAutoObservable } from 'mobx';
+import { addDays, type DateRange, type LocalDate } from '../domain/dates/local-date';
+import { listOtherRaceDates } from '../domain/events/resolve-event';
+import type { FitnessPoint } from '../domain/fitness/compute-fitness-series';
+import { computeFitnessRange } from '../domain/fitness/fitness-history';
+import { getLoadPerPoint } from '../domain/fitness/freshness';
+import {
+  buildForecastBasis,
+  forecastSeries,
+  type ForecastBasis,
+} from '../domain/forecast/forecast';
+import { listDailyVolumes, type DailyVolume } from '../domain/load/daily-volume';
+import { computeLoadTotals, type LoadTotals } from '../domain/load/load-totals';
+import {
+  getLoggingStatus,
+  listOutstandingSessions,
+  type LoggingStatus,
+} from '../domain/load/logging-status';
+import { isEventDone, type RaceEvent } from '../domain/model/event';
+import { isPending, type Session } from '../domain/model/session';
+import { getPlanPhase, type PlanPhase } from '../domain/plan/plan-window';
+import { computeTaperOutcome, type TaperOutcome } from '../domain/review/race-review';
+import { listVisibleSessions } from '../domain/sessions/session-state';
+import type { CheckInStore } from './check-in-store';
+import type { ClockStore } from './clock-store';
+import type { EventStore } from './event-store';
+import type { FitnessStore } from './fitness-store';
+import type { SessionStore } from './session-store';
+import type { SettingsStore } from './settings-store';
+
+interface Stores {
+  clock: ClockStore;
+  settings: SettingsStore;
+  events: EventStore;
+  sessions: SessionStore;
+  checkIns: CheckInStore;
+  fitness: FitnessStore;
+}
+
+const TREND_DAYS = 12 * 7;
+
+/** The derived values of one event. */
+export class EventModel {
+  private readonly stores: Stores;
+  private readonly initialEvent: RaceEvent;
+
+  constructor(stores: Stores, initialEvent: RaceEvent) {
+    this.stores = stores;
+    this.initialEvent = initialEvent;
+    makeAutoObservable<this, 'stores' | 'initialEvent'>(this, {
+      stores: false,
+      initialEvent: false,
+      sessions: computed({ equals: compareShallow }),
+      dailyVolumes: computedStruct,
+      loggingStatus: computedStruct,
+    });
+  }
+
+  /** Falls back to the initial value while the screens of a deleted event close. */
+  get event(): RaceEvent {
+    return this.stores.events.findEvent(this.initialEvent.id) ?? this.initialEvent;
+  }
+
+  get today(): LocalDate {
+    return this.stores.clock.today;
+  }
+
+  get isDone(): boolean {
+    return isEventDone(this.event, this.today);
+  }
+
+  get phase(): PlanPhase {
+    return getPlanPhase(this.event, this.today);
+  }
+
+  get sessions(): readonly Session[] {
+    return this.stores.events.listSessions(this.event.id);
+  }
+
+  get dailyVolumes(): DailyVolume[] {
+    return listDailyVolumes(this.event, this.sessions);
+  }
+
+  /** The sessions from today on that the forecast assumes will be completed. */
+  get pendingSessions(): Session[] {
+    const { today } = this;
+    return [
+      ...listOutstandingSessions(this.event.id, this.stores.sessions.byDate.get(today) ?? []),
+      ...this.sessions.filter((session) => session.date > today && isPending(session)),
+    ];
+  }
+
+  get loggingStatus(): LoggingStatus {
+    return getLoggingStatus(this.event, this.stores.sessions.byDate, this.today);
+  }
+
+  /** False when so much is unlogged that a label or a forecast would mistake it for rest. */
+  get isFreshnessReliable(): boolean {
+    return this.isDone || !this.loggingStatus.isMostlyUnlogged;
+  }
+
+  /** The divisor of the athlete's chosen freshness scale. */
+  get loadPerPoint(): number {
+    return getLoadPerPoint(
+      this.event.baselineDailyLoad,
+      this.stores.settings.current.freshnessScale,
+    );
+  }
+
+  /** Today, or race day for a past event that the athlete has moved on from. */
+  get trendEndDate(): LocalDate {
+    return this.isDone && !this.event.isActive ? this.event.eventDate : this.today;
+  }
+
+  /** The 12 weeks to `trendEndDate`, in the chosen scale. */
+  get fitnessPoints(): FitnessPoint[] {
+    const endDate = this.trendEndDate;
+    return this.computeFitnessPoints({ startDate: addDays(endDate, 1 - TREND_DAYS), endDate });
+  }
+
+  /** In points. Null once the event is done. */
+  get forecastBasis(): ForecastBasis | null {
+    if (this.isDone) return null;
+    const { event, today } = this;
+    const otherRaceDates = listOtherRaceDates(this.stores.events.all, event.id);
+    return buildForecastBasis({
+      history: this.stores.fitness.history,
+      event,
+      otherRaceDates,
+      today,
+    });
+  }
+
+  /** From today to race morning, in the chosen scale. Empty when there is no reliable forecast. */
+  get forecastPoints(): FitnessPoint[] {
+    return this.computeForecast(this.pendingSessions);
+  }
+
+  /** The forecast for race morning, or its actual value once the event is done. */
+  get raceFreshness(): number | null {
+    const { eventDate } = this.event;
+    const points = this.isDone
+      ? this.computeFitnessPoints({ startDate: eventDate, endDate: eventDate })
+      : this.forecastPoints;
+    return points.at(-1)?.freshness ?? null;
+  }
+
+  get taperOutcome(): TaperOutcome {
+    const { fitness, sessions, checkIns } = this.stores;
+    return computeTaperOutcome(this.event, {
+      history: fitness.history,
+      sessionsByDate: sessions.byDate,
+      raceCheckIn: checkIns.byDate.get(this.event.eventDate),
+    });
+  }
+
+  computeFitnessPoints(range: DateRange): FitnessPoint[] {
+    return computeFitnessRange(this.stores.fitness.history, range, this.loadPerPoint);
+  }
+
+  computeForecast(pendingSessions: readonly Session[]): FitnessPoint[] {
+    const basis = this.forecastBasis;
+    if (!basis || !this.isFreshnessReliable) return [];
+    return forecastSeries({ ...basis, loadPerPoint: this.loadPerPoint }, pendingSessions);
+  }
+
+  computeTotals(range: DateRange): LoadTotals {
+    return computeLoadTotals(this.stores.sessions.listInRange(range), this.event, this.today);
+  }
+
+  listDaySessions(date: LocalDate): Session[] {
+    return listVisibleSessions(this.event.id, this.stores.sessions.byDate.get(date) ?? []);
+  }
+}

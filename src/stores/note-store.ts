@@ -1,0 +1,32 @@
+import type { NoteDraft, RecoveryNote } from '../domain/model/recovery-note';
+import type { DataStore, Undo } from './data-store';
+
+export class NoteStore {
+  constructor(private readonly data: DataStore) {}
+
+  get all(): readonly RecoveryNote[] {
+    return this.data.tables.recoveryNotes.all;
+  }
+
+  findNote(noteId: string): RecoveryNote | undefined {
+    return this.data.tables.recoveryNotes.findById(noteId);
+  }
+
+  addNote(eventId: string | null, draft: NoteDraft): Promise<Undo> {
+    return this.data.writeChanges(({ createId, now }) => ({
+      recoveryNotes: { saved: [{ ...draft, id: createId(), eventId, updatedAt: now }] },
+    }));
+  }
+
+  editNote(noteId: string, draft: NoteDraft): Promise<Undo> {
+    return this.data.writeChanges(({ now }) => ({
+      recoveryNotes: {
+        saved: [{ ...this.data.tables.recoveryNotes.getById(noteId), ...draft, updatedAt: now }],
+      },
+    }));
+  }
+
+  deleteNote(noteId: string): Promise<Undo> {
+    return this.data.writeChanges(() => ({ recoveryNotes: { deletedIds: [noteId] } }));
+  }
+}
