@@ -8,6 +8,8 @@ import { parseGpx } from './xml/parse-gpx';
 import { parseTcx } from './xml/parse-tcx';
 
 const HEAD_BYTE_COUNT = 4096;
+/** Binary files and UTF-16 text have many more. */
+const MAX_TEXT_NUL_COUNT = 2;
 
 /** Parses one uncompressed file. The result may hold no activity. */
 export async function parseContent(
@@ -19,7 +21,7 @@ export async function parseContent(
   if (hasFitHeader(bytes)) return parseFit(bytes, options);
 
   const head = new TextDecoder().decode(bytes.subarray(0, HEAD_BYTE_COUNT)).trimStart();
-  if (head.includes('\0')) {
+  if (head.split('\0').length - 1 > MAX_TEXT_NUL_COUNT) {
     throw new ActivityFileError(
       'This is not a FIT file or UTF-8 text. Save a spreadsheet as CSV UTF-8 first.',
     );

@@ -1,4 +1,4 @@
-import type { LocalDate } from '../../domain/dates/local-date';
+import { addDays, type LocalDate } from '../../domain/dates/local-date';
 import { normalizeText } from './normalize-text';
 import type { DateOrder } from './parsed-activity';
 import { SECONDS_PER_HOUR, SECONDS_PER_MINUTE } from './units';
@@ -17,7 +17,9 @@ export interface DateTime {
 /** Earlier dates are placeholders from an unset clock. */
 const MIN_YEAR = 1971;
 const MAX_YEAR = 2099;
-const SPREADSHEET_EPOCH = { year: 1899, monthIndex: 11, day: 30 };
+const SPREADSHEET_EPOCH = '1899-12-30';
+const SERIAL_DATE_PATTERN = /^[3-6]\d{4}([.,]\d+)?$/;
+const SECONDS_PER_DAY = 24 * SECONDS_PER_HOUR;
 
 /** Prefixes of normalized month names, January first. */
 const MONTH_PATTERNS = [
@@ -63,6 +65,8 @@ function toSeconds(hours: string | number = 0, minutes: string | number = 0): nu
 
 /** `dateOrder` applies to all-numeric dates that end with the year. */
 export function parseDateTime(text: string, dateOrder: DateOrder = 'dmy'): DateTime | null {
+  if (SERIAL_DATE_PATTERN.test(text)) return parseSerialDate(text);
+  // Danish and Finnish write a time as `15.52.12`.
   const colonText = text.replace(/(\d{4}\D*\s\d\d?)\.(\d\d)\.(\d\d)$/, '$1:$2:$3');
   const dateText = colonText.replace(TIME_PATTERN, ' ');
   const time = parseTimeOfDay(colonText);
@@ -71,11 +75,17 @@ export function parseDateTime(text: string, dateOrder: DateOrder = 'dmy'): DateT
   return date === null ? null : { date, time };
 }
 
+/** Spreadsheets store a date as days since their epoch, with the time as the fraction. */
+function parseSerialDate(text: string): DateTime {
+  const seconds = Math.round(Number(text.replace(',', '.')) * SECONDS_PER_DAY);
+  const secondsOfDay = seconds % SECONDS_PER_DAY;
+  return {
+    date: addDays(SPREADSHEET_EPOCH, Math.floor(seconds / SECONDS_PER_DAY)),
+    time: secondsOfDay === 0 ? null : { secondsOfDay, utcOffsetSeconds: null },
+  };
+}
+
 function parseDate(text: string, dateOrder: DateOrder): LocalDate | null {
-  if (/^[2-7]\d{4}([.,]\d+)?$/.test(text)) {
-    const { year, monthIndex, day } = SPREADSHEET_EPOCH;
-    return formatUtcDate(new Date(Date.UTC(year, monthIndex, day + parseInt(text, 10))));
-  }
   const numbers = text.replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3').match(/\d+/g) ?? [];
   const [first = '', second = '', third = ''] = numbers;
   const isYearFirst = first.length === 4;

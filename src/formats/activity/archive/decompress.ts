@@ -46,6 +46,10 @@ async function pushChunks(
   }
 }
 
+function readTrailerSize(gzipBytes: Uint8Array): number {
+  return gzipBytes.subarray(-4).reduceRight((size, byte) => size * 256 + byte, 0);
+}
+
 export async function decompressGzip(
   bytes: Uint8Array,
   maxByteCount: number,
@@ -59,6 +63,10 @@ export async function decompressGzip(
     assertDecompressedSize(byteCount, maxByteCount);
     assertFileSize(chunks[0] ?? chunk, byteCount);
   });
+  let lastMemberOffset = 0;
+  stream.onmember = () => {
+    lastMemberOffset = byteCount;
+  };
   const push = (chunk: Uint8Array, isFinal: boolean, offset: number): number => {
     // fflate copies all pending input on each push, which is quadratic for an endless header.
     if (offset > 2 * byteCount + MAX_GZIP_OVERHEAD_BYTES) throw createDamagedFileError('gzip');
@@ -70,6 +78,8 @@ export async function decompressGzip(
   } catch (error) {
     throw error instanceof ActivityFileError ? error : createDamagedFileError('gzip');
   }
+  // fflate accepts some truncated streams. A whole one ends with the size of its last member.
+  if (readTrailerSize(bytes) !== byteCount - lastMemberOffset) throw createDamagedFileError('gzip');
   return concatChunks(chunks);
 }
 

@@ -1,4 +1,4 @@
-import { truncateValue } from '../normalize-text';
+import { cleanValue } from '../normalize-text';
 
 const CSV_FIELDS = [
   'date',
@@ -12,7 +12,7 @@ const CSV_FIELDS = [
   'heartRate',
   'trainingStressScore',
 ] as const;
-export type CsvField = (typeof CSV_FIELDS)[number];
+type CsvField = (typeof CSV_FIELDS)[number];
 
 export interface CsvLayout {
   /** Candidate column indexes in order of preference; a row uses the first non-empty cell. */
@@ -40,7 +40,7 @@ export function selectRecord(cells: string[], rowNumber: number, layout: CsvLayo
     record[field] = '';
     for (const index of layout.columns[field] ?? []) {
       // A leading apostrophe is the spreadsheet marker for text.
-      const value = truncateValue(cells[index] ?? '').replace(/^'/, '');
+      const value = cleanValue(cells[index] ?? '').replace(/^'/, '');
       if (EMPTY_CELL_PATTERN.test(value)) continue;
       record[field] = value;
       break;

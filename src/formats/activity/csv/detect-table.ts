@@ -1,5 +1,5 @@
 import { ActivityFileError } from '../activity-file-error';
-import { normalizeText, truncateValue } from '../normalize-text';
+import { normalizeText, cleanValue } from '../normalize-text';
 import type { CsvLayout } from './csv-layout';
 import { readCsvChunks, type CsvRow } from './read-csv-chunks';
 import { detectSpreadsheetLayout } from './spreadsheet-layout';
@@ -36,9 +36,10 @@ export function detectTable(bytes: Uint8Array): CsvTable {
       if (cells.length < 2) continue;
       const headers = cells
         .slice(0, MAX_COLUMN_COUNT)
-        .map((cell) => normalizeText(truncateValue(cell)));
+        .map((cell) => normalizeText(cleanValue(cell)));
       const dataRows = rows.slice(index + 1).map((row) => row.cells);
-      const layout = detectVendorLayout(headers, dataRows) ?? detectSpreadsheetLayout(headers);
+      const layout =
+        detectVendorLayout(headers, dataRows) ?? detectSpreadsheetLayout(headers, dataRows);
       if (layout) return { delimiter, headerRowNumber: rowNumber, layout };
     }
   }

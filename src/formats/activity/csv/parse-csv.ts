@@ -17,7 +17,7 @@ import { readCsvChunks } from './read-csv-chunks';
 import { readRecord } from './read-record';
 
 const BYTES_PER_YIELD = 48 * 1024;
-const RECORDS_PER_YIELD = 200;
+const ROWS_PER_YIELD = 200;
 /** The share of the progress that the first of the two passes reports. */
 const FIRST_PASS_FRACTION = 0.5;
 
@@ -28,11 +28,11 @@ async function collectRecords(
 ): Promise<{ records: CsvRecord[]; evidence: Evidence }> {
   const records: CsvRecord[] = [];
   const evidence = createEvidence();
-  let lastYield = { offset: 0, recordCount: 0 };
-  for (const { rows, endOffset, malformedRowNumber } of readCsvChunks(bytes, delimiter)) {
-    if (malformedRowNumber !== undefined) {
+  let lastYield = { offset: 0, rowNumber: 0 };
+  for (const { rows, endOffset, lastRowNumber, isMalformed } of readCsvChunks(bytes, delimiter)) {
+    if (isMalformed) {
       throw new ActivityFileError(
-        `Row ${malformedRowNumber} has a quotation mark that is not closed, or is too long. Fix that row or export the file again.`,
+        `Row ${lastRowNumber} has a quotation mark that is not closed, or is too long. Fix that row or export the file again.`,
       );
     }
     for (const { cells, rowNumber } of rows) {
@@ -43,9 +43,9 @@ async function collectRecords(
     }
     if (
       endOffset - lastYield.offset >= BYTES_PER_YIELD ||
-      records.length - lastYield.recordCount >= RECORDS_PER_YIELD
+      lastRowNumber - lastYield.rowNumber >= ROWS_PER_YIELD
     ) {
-      lastYield = { offset: endOffset, recordCount: records.length };
+      lastYield = { offset: endOffset, rowNumber: lastRowNumber };
       await yieldToEventLoop(options, (FIRST_PASS_FRACTION * endOffset) / bytes.length);
     }
   }
@@ -61,7 +61,7 @@ async function convertRecords(
   const classifications = new Map<string, SportClassification>();
   let isDistanceUnitAssumed = false;
   for (const [index, record] of records.entries()) {
-    if (index > 0 && index % RECORDS_PER_YIELD === 0) {
+    if (index > 0 && index % ROWS_PER_YIELD === 0) {
       const fraction = FIRST_PASS_FRACTION + ((1 - FIRST_PASS_FRACTION) * index) / records.length;
       await yieldToEventLoop(options, fraction);
     }

@@ -4,7 +4,7 @@ import { parseNumber } from './parse-number';
 import { DURATION_UNITS, findUnitSize } from './unit-words';
 
 const CLOCK_PATTERN = /^(\d+):([0-5]\d)(?::([0-5]\d))?([.,]\d+)?(?:\s*(?:h|hrs?|min))?$/i;
-const QUANTITY_PATTERN = /^(\d+(?:[.,]\d+)?)\s*([a-z]+|['′’"″])?[\s.,]*/;
+const QUANTITY_PATTERN = /^(\d+(?:[.,]\d+)?)\s*([a-z]+|['′’"])?[\s.,]*/;
 
 function parseClock(match: RegExpExecArray, conventions: CsvConventions): number {
   const [, first, second, third, fractionText] = match;

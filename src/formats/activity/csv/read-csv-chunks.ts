@@ -10,8 +10,9 @@ interface CsvChunk {
   /** Excludes empty rows. */
   rows: CsvRow[];
   endOffset: number;
-  /** Set on the last chunk when a row has an unmatched quote or exceeds `MAX_ROW_LENGTH`. */
-  malformedRowNumber?: number;
+  lastRowNumber: number;
+  /** Row `lastRowNumber` has an unmatched quote or exceeds `MAX_ROW_LENGTH`. No chunk follows. */
+  isMalformed?: boolean;
 }
 
 /** Papa Parse on Hermes takes quadratic time in the length of its input. */
@@ -58,15 +59,15 @@ export function* readCsvChunks(bytes: Uint8Array, delimiter: string): Generator<
     for (const { cells, isMalformed } of parsedRows) {
       rowNumber += 1;
       if (isMalformed) {
-        yield { rows, endOffset, malformedRowNumber: rowNumber };
+        yield { rows, endOffset, lastRowNumber: rowNumber, isMalformed };
         return;
       }
       if (cells.some((cell) => cell.trim() !== '')) rows.push({ rowNumber, cells });
     }
     if (pendingText.length > MAX_ROW_LENGTH) {
-      yield { rows, endOffset, malformedRowNumber: rowNumber + 1 };
+      yield { rows, endOffset, lastRowNumber: rowNumber + 1, isMalformed: true };
       return;
     }
-    yield { rows, endOffset };
+    yield { rows, endOffset, lastRowNumber: rowNumber };
   }
 }

@@ -14,14 +14,15 @@ const START_TIME_NAMES = splitNames(
   'starttime start startedat timeday uhrzeit startzeit heure hora',
 );
 const DURATION_NAMES = splitNames(
-  'duration dauer duree duracion durata duracao duur varighet varighed movingtime',
+  'duration dauer duree duracion durata duracao duur varighet varighed',
 );
-const ELAPSED_DURATION_NAMES = splitNames('elapsedtime elapsed');
+const TIMER_NAMES = splitNames('movingtime elapsedtime elapsed');
 /** These name the duration, or the start time when another column holds the duration. */
 const TIME_NAMES = splitNames('time zeit temps tiempo tijd tid tempo');
 const SPORT_NAMES = splitNames(
   'sport sporttype sportart discipline disziplin deporte esporte type typ tipo',
   'activity aktivitat activite actividad attivita atividade activiteit exercise kind workout',
+  'aktivitatstyp aktivitatsart typedactivite tipodeactividad activiteittype activiteitstype',
 );
 const DISTANCE_NAMES = splitNames(
   'distance dist distanz strecke distancia distanza afstand distans',
@@ -66,7 +67,10 @@ function findUnitColumn(headers: readonly Header[]): number[] {
 }
 
 /** Reads a log by its header names. Returns null without a date and a duration column. */
-export function detectSpreadsheetLayout(normalizedHeaders: readonly string[]): CsvLayout | null {
+export function detectSpreadsheetLayout(
+  normalizedHeaders: readonly string[],
+  rows: readonly string[][],
+): CsvLayout | null {
   // `Date (dd/mm/yyyy)` and `Start (hh:mm)` carry format hints.
   const headers = normalizedHeaders.map((header) => parseHeader(header, [[/^(hh|mm|ss)$/, 0]]));
   // On its own, `HR` means heart rate and not hours.
@@ -76,14 +80,17 @@ export function detectSpreadsheetLayout(normalizedHeaders: readonly string[]): C
   const distanceHeaders = normalizedHeaders.map((header) => parseHeader(header, DISTANCE_UNITS));
 
   const [dateIndex] = findNamedColumn(headers, DATE_NAMES);
+  if (dateIndex === undefined) return null;
   const timeColumn = findNamedColumn(durationHeaders, TIME_NAMES);
+  const hasTimeInDate = rows.some((cells) => cells[dateIndex]?.includes(':'));
   const [durationIndex] = [
     ...findNamedColumn(durationHeaders, DURATION_NAMES),
-    ...findNamedColumn(durationHeaders, ELAPSED_DURATION_NAMES),
     ...findUnitColumn(durationHeaders),
+    ...(hasTimeInDate ? timeColumn : []),
+    ...findNamedColumn(durationHeaders, TIMER_NAMES),
     ...timeColumn,
   ];
-  if (dateIndex === undefined || durationIndex === undefined) return null;
+  if (durationIndex === undefined) return null;
   const [distanceIndex = -1] = [
     ...findNamedColumn(distanceHeaders, DISTANCE_NAMES),
     ...findUnitColumn(distanceHeaders),

@@ -6,7 +6,7 @@ export type UnitTable = readonly (readonly [RegExp, number])[];
 export const DURATION_UNITS: UnitTable = [
   [/^(hh?|hrs?|hours?|std|stunden?|heures?|horas?|ore|uur)$/, SECONDS_PER_HOUR],
   [/^(mm?|mn|mins?|minut(e[snr]?|os?|i)|['′’])$/, SECONDS_PER_MINUTE],
-  [/^(ss?|se[ck]s?|se[ck][ou]nd(s|es?|en)?|segundos?|["″])$/, 1],
+  [/^(ss?|se[ck]s?|se[ck][ou]nd(s|es?|en)?|segundos?|")$/, 1],
 ];
 
 export const DISTANCE_UNITS: UnitTable = [

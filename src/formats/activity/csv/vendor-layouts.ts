@@ -1,4 +1,4 @@
-import { truncateValue } from '../normalize-text';
+import { cleanValue } from '../normalize-text';
 import { parseDateTime } from '../parse-date-time';
 import { SECONDS_PER_HOUR, SECONDS_PER_MINUTE } from '../units';
 import { findColumns, type CsvLayout } from './csv-layout';
@@ -7,7 +7,8 @@ import { findColumns, type CsvLayout } from './csv-layout';
 const STRAVA_SUMMARY_OFFSET = { date: -4, sport: -2, distance: 1 };
 /** Relative to the second Elapsed Time column. The same in every language and year. */
 const STRAVA_DETAIL_OFFSET = { movingTime: 1, distance: 2, heartRate: 16, rpe: 28 };
-const STRAVA_ELAPSED_TIME_INDEXES = [4, 5, 6];
+/** The second index allows for a row-number column that a spreadsheet user added. */
+const STRAVA_ELAPSED_TIME_INDEXES = [5, 6];
 
 const GARMIN_COLUMN = { sport: 0, date: 1, favorite: 2, distance: 4, duration: 6, heartRate: 7 };
 const HEART_RATE_PATTERN = /hr|hf|hs|fc|heart|herz|hart|card|puls|tetno|syke|чсс|чп|心拍|心率|심박/;
@@ -52,7 +53,7 @@ function detectGarmin(headers: readonly string[], rows: readonly string[][]): Cs
   const isGarminRow = (cells: string[]): boolean =>
     (hasFavoriteHeader || /^\s*(true|false)\s*$/i.test(cells[GARMIN_COLUMN.favorite] ?? '')) &&
     /\d:\d\d/.test(cells[GARMIN_COLUMN.duration] ?? '') &&
-    parseDateTime(truncateValue(cells[GARMIN_COLUMN.date] ?? '')) !== null;
+    parseDateTime(cleanValue(cells[GARMIN_COLUMN.date] ?? '')) !== null;
   if (headers.length <= GARMIN_COLUMN.duration || !rows.some(isGarminRow)) return null;
   // Garmin omits a column that no activity in the export uses.
   const hasHeartRate = HEART_RATE_PATTERN.test(headers[GARMIN_COLUMN.heartRate] ?? '');

@@ -1,7 +1,7 @@
 import { parse, type TNode } from 'txml/txml';
 
 import { createDamagedFileError } from '../activity-file-error';
-import { truncateValue } from '../normalize-text';
+import { cleanValue } from '../normalize-text';
 
 export type XmlElement = TNode;
 
@@ -51,7 +51,7 @@ export function readText(element: XmlElement | undefined, ...path: string[]): st
   let target = element;
   for (const name of path) target = target?.children.find((node) => isElementNamed(node, name));
   const content = target?.children[0];
-  return typeof content === 'string' ? truncateValue(content) : '';
+  return typeof content === 'string' ? cleanValue(content) : '';
 }
 
 /** Returns NaN when there is no number. */
@@ -60,5 +60,5 @@ export function readNumber(element: XmlElement | undefined, ...path: string[]): 
 }
 
 export function readAttribute(element: XmlElement | undefined, name: string): string {
-  return truncateValue(element?.attributes[name] ?? '');
+  return cleanValue(element?.attributes[name] ?? '');
 }
