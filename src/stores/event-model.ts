@@ -1,8 +1,14 @@
 import { compareShallow, computed, computedStruct, makeAutoObservable } from 'mobx';
-import { addDays, type DateRange, type LocalDate } from '../domain/dates/local-date';
+import {
+  addDays,
+  getEarlierDate,
+  getLaterDate,
+  type DateRange,
+  type LocalDate,
+} from '../domain/dates/local-date';
 import { listOtherRaceDates } from '../domain/events/resolve-event';
 import type { FitnessPoint } from '../domain/fitness/compute-fitness-series';
-import { computeFitnessRange } from '../domain/fitness/fitness-history';
+import { computeFitnessRange, isMostlyEstimated } from '../domain/fitness/fitness-history';
 import { getLoadPerPoint } from '../domain/fitness/freshness';
 import {
   buildForecastBasis,
@@ -51,6 +57,7 @@ export class EventModel {
       stores: false,
       initialEvent: false,
       sessions: computed({ equals: compareShallow }),
+      browsableRange: computedStruct,
       dailyVolumes: computedStruct,
       loggingStatus: computedStruct,
     });
@@ -75,6 +82,16 @@ export class EventModel {
 
   get sessions(): readonly Session[] {
     return this.stores.events.listSessions(this.event.id);
+  }
+
+  /** Spans the plan, today and all logged training. */
+  get browsableRange(): DateRange {
+    const { planStartDate, eventDate } = this.event;
+    const dates = [planStartDate, this.stores.fitness.log.firstDate ?? this.today, this.today];
+    return {
+      startDate: dates.reduce(getEarlierDate),
+      endDate: getLaterDate(eventDate, this.today),
+    };
   }
 
   get dailyVolumes(): DailyVolume[] {
@@ -116,6 +133,10 @@ export class EventModel {
   get fitnessPoints(): FitnessPoint[] {
     const endDate = this.trendEndDate;
     return this.computeFitnessPoints({ startDate: addDays(endDate, 1 - TREND_DAYS), endDate });
+  }
+
+  get isFitnessMostlyEstimated(): boolean {
+    return isMostlyEstimated(this.stores.fitness.history, this.trendEndDate);
   }
 
   /** In points. Null once the event is done. */

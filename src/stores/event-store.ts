@@ -10,13 +10,12 @@ import {
 } from '../domain/events/event-changes';
 import { groupEvents, type EventGroups } from '../domain/events/event-status';
 import type { EventsState } from '../domain/events/replan-around-race';
+import type { ReviewDraft } from '../domain/input/review-form';
 import type { EventDraft, RaceEvent } from '../domain/model/event';
 import type { Session } from '../domain/model/session';
 import { SPORTS } from '../domain/model/sport';
 import type { ClockStore } from './clock-store';
 import type { DataStore } from './data-store';
-
-type EventDetails = Partial<Pick<RaceEvent, 'notes' | 'resultText' | 'raceRating'>>;
 
 export class EventStore {
   constructor(
@@ -87,9 +86,9 @@ export class EventStore {
     );
   }
 
-  async updateDetails(eventId: string, details: EventDetails): Promise<void> {
+  async saveReview(eventId: string, review: ReviewDraft): Promise<void> {
     await this.data.writeChanges(({ now }) => ({
-      events: { saved: [toEventRecord({ ...this.getEvent(eventId), ...details, updatedAt: now })] },
+      events: { saved: [toEventRecord({ ...this.getEvent(eventId), ...review, updatedAt: now })] },
     }));
   }
 

@@ -1,11 +1,13 @@
-import type { NoteDraft, RecoveryNote } from '../domain/model/recovery-note';
+import type { NoteDraft, NoteTag, RecoveryNote } from '../domain/model/recovery-note';
+import { listNoteEntries, type NoteEntry } from '../domain/notes/note-entries';
 import type { DataStore, Undo } from './data-store';
 
 export class NoteStore {
   constructor(private readonly data: DataStore) {}
 
-  get all(): readonly RecoveryNote[] {
-    return this.data.tables.recoveryNotes.all;
+  listEntries(tag: NoteTag | null): NoteEntry[] {
+    const { recoveryNotes, checkIns } = this.data.tables;
+    return listNoteEntries(recoveryNotes.all, checkIns.all, tag);
   }
 
   findNote(noteId: string): RecoveryNote | undefined {

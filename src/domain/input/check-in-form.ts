@@ -1,8 +1,13 @@
 import { z } from 'zod';
 import type { LocalDate } from '../dates/local-date';
-import type { CheckIn, CheckInDraft } from '../model/check-in';
+import type { CheckIn, CheckInAnswers, CheckInDraft } from '../model/check-in';
 import { LIMITS } from '../model/limits';
-import { createNumberSchema, createOptionalNumberSchema, NUMBER_FIELDS } from './number-fields';
+import {
+  createNumberSchema,
+  createOptionalNumberSchema,
+  NUMBER_FIELDS,
+  readField,
+} from './number-fields';
 import { dateSchema, optionalLongTextSchema } from './text-fields';
 
 const { sleepMinutes, restingHr, readiness } = NUMBER_FIELDS;
@@ -56,6 +61,15 @@ export function createCheckInValues(
     isIll: false,
     readinessOverride: null,
     note: '',
+  };
+}
+
+/** Reads the form for the live score. An invalid field counts as one that subtracts nothing. */
+export function readAnswers(values: CheckInFormValues): CheckInAnswers {
+  return {
+    ...values,
+    sleepHours: (readField(sleepMinutes, values.sleepHours) ?? sleepMinutes.startValue) / 60,
+    restingHr: readField(restingHr, values.restingHr),
   };
 }
 

@@ -1,8 +1,8 @@
 import type { LocalDate } from '../dates/local-date';
 import type { SessionKind } from './sport';
 
-export const ENDURANCE_WORKOUT_TYPES = ['easy', 'long', 'steady', 'tempo', 'intervals'] as const;
-export const STRENGTH_WORKOUT_TYPES = ['light', 'heavy'] as const;
+const ENDURANCE_WORKOUT_TYPES = ['easy', 'long', 'steady', 'tempo', 'intervals'] as const;
+const STRENGTH_WORKOUT_TYPES = ['light', 'heavy'] as const;
 export const WORKOUT_TYPES = [
   ...ENDURANCE_WORKOUT_TYPES,
   ...STRENGTH_WORKOUT_TYPES,
@@ -61,4 +61,9 @@ export function isPending(session: Session): boolean {
 
 export function isUnplanned(session: Session): boolean {
   return session.kind !== 'recovery' && session.plannedMinutes === null;
+}
+
+export function listWorkoutTypes(kind: SessionKind): readonly WorkoutType[] {
+  if (kind === 'other' || kind === 'recovery') return [];
+  return [...(kind === 'strength' ? STRENGTH_WORKOUT_TYPES : ENDURANCE_WORKOUT_TYPES), 'opener'];
 }

@@ -191,3 +191,13 @@ export function outlineWorkout(
       return outlineContinuous(kind, 'easy', minutes);
   }
 }
+
+/** Returns the steps in one line, or an empty string when there are none. */
+export function summarizeOutline(steps: readonly OutlineStep[]): string {
+  if (steps.length === 1) return steps[0]?.detail ?? '';
+  return steps
+    .map(({ title, minutes }) =>
+      /^\d/.test(title) ? title : `${minutes} min ${title.toLowerCase()}`,
+    )
+    .join(', ');
+}

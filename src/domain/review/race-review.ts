@@ -13,9 +13,12 @@ import { computeLoadTotals } from '../load/load-totals';
 import type { SessionsByDate } from '../load/logging-status';
 import { getReadiness, type CheckIn } from '../model/check-in';
 import { isEventDone, sumBaselineMinutes, type RaceEvent } from '../model/event';
+import type { FreshnessScale } from '../model/settings';
 import { clampToRange } from '../numbers';
 import { getTaperRange } from '../plan/plan-window';
 import { RACE_WEEK_DAYS } from '../plan/race-week';
+
+export const COMPARED_DAYS = 28;
 
 export interface TaperOutcome {
   /** Race week's completed minutes against baseline. Null when no session of the taper was logged. */
@@ -59,6 +62,24 @@ export function computeTaperOutcome(
     compliancePct: totals.compliancePct,
     raceReadiness: data.raceCheckIn ? getReadiness(data.raceCheckIn) : null,
   };
+}
+
+/** Returns freshness from `COMPARED_DAYS` days before the race to its morning, null before the series. */
+export function listFreshnessToRace(
+  event: RaceEvent,
+  history: FitnessHistory,
+  scale?: FreshnessScale,
+): (number | null)[] {
+  const range = { startDate: addDays(event.eventDate, -COMPARED_DAYS), endDate: event.eventDate };
+  const points = computeFitnessRange(
+    history,
+    range,
+    getLoadPerPoint(event.baselineDailyLoad, scale),
+  );
+  return [
+    ...Array<null>(COMPARED_DAYS + 1 - points.length).fill(null),
+    ...points.map(({ freshness }) => freshness),
+  ];
 }
 
 /** Returns the freshness target from the latest race rated best ever, held within the fresh band. */

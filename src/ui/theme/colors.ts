@@ -4,8 +4,9 @@ export const LIGHT_COLORS = {
   surfaceInverse: '#12161C',
   /** Fill of a control that sits on `surface`. */
   control: '#F4F3EF',
-  /** Fill of a track that sits on `background`. */
-  track: '#E3E1DA',
+  /** Fills of a segmented control and of its selected segment. */
+  track: '#E9E7E1',
+  thumb: '#FFFFFF',
   textPrimary: '#12161C',
   textSecondary: '#5A626E',
   border: '#E3E1DA',
@@ -32,7 +33,8 @@ export const DARK_COLORS: Colors = {
   surface: '#161B22',
   surfaceInverse: '#1C232D',
   control: '#232A34',
-  track: '#1C232D',
+  track: '#232A34',
+  thumb: '#3A4351',
   textPrimary: '#F2F4F7',
   textSecondary: '#9AA4B2',
   border: '#262D37',

@@ -1,4 +1,11 @@
-import type { TextStyle } from 'react-native';
+interface TypeStyle {
+  fontFamily: string;
+  fontSize: number;
+  lineHeight: number;
+  fontVariant?: ['tabular-nums'];
+  letterSpacing?: number;
+  textTransform?: 'uppercase';
+}
 
 /** Each weight is its own family: Android ignores `fontWeight` for a font loaded at runtime. */
 export const FONT_FAMILIES = {
@@ -7,18 +14,16 @@ export const FONT_FAMILIES = {
   semibold: 'Inter_600SemiBold',
 } as const;
 
-const TABULAR_FIGURES: TextStyle['fontVariant'] = ['tabular-nums'];
-
 /** Largest system text scale that each size group follows. Large numbers need less enlargement. */
 export const MAX_FONT_SCALE = { display: 1.3, text: 2 } as const;
 
-function createDisplayStyle(fontSize: number, lineHeight: number, fontScale: number): TextStyle {
+function createDisplayStyle(fontSize: number, lineHeight: number, fontScale: number): TypeStyle {
   const scale = Math.min(fontScale, MAX_FONT_SCALE.display);
   return {
     fontFamily: FONT_FAMILIES.display,
     fontSize: fontSize * scale,
     lineHeight: lineHeight * scale,
-    fontVariant: TABULAR_FIGURES,
+    fontVariant: ['tabular-nums'],
   };
 }
 
@@ -31,14 +36,15 @@ export type TextVariant =
   | 'body'
   | 'captionStrong'
   | 'caption'
-  | 'label';
+  | 'label'
+  | 'tab';
 
-export function createTypography(fontScale: number): Record<TextVariant, TextStyle> {
+export function createTypography(fontScale: number): Record<TextVariant, TypeStyle> {
   const createTextStyle = (
     fontFamily: string,
     fontSize: number,
     lineHeight: number,
-  ): TextStyle => ({
+  ): TypeStyle => ({
     fontFamily,
     fontSize: fontSize * fontScale,
     lineHeight: lineHeight * fontScale,
@@ -52,6 +58,7 @@ export function createTypography(fontScale: number): Record<TextVariant, TextSty
     body: createTextStyle(FONT_FAMILIES.regular, 15, 21),
     captionStrong: createTextStyle(FONT_FAMILIES.semibold, 13, 18),
     caption: createTextStyle(FONT_FAMILIES.regular, 13, 18),
+    tab: { ...createDisplayStyle(11, 15, fontScale), fontFamily: FONT_FAMILIES.semibold },
     label: {
       ...createTextStyle(FONT_FAMILIES.semibold, 11, 15),
       letterSpacing: 0.8,

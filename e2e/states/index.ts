@@ -1,0 +1,4 @@
+import { EDITOR_STATES } from './editor-states';
+import { SCREEN_STATES } from './screen-states';
+
+export const APP_STATES = [...SCREEN_STATES, ...EDITOR_STATES];

@@ -1,0 +1,1 @@
+export { CheckInHistoryScreen as default } from '../features/check-in/check-in-history-screen';

@@ -1,0 +1,1 @@
+export { CompareTapersScreen as default } from '../features/race-review/compare-tapers-screen';

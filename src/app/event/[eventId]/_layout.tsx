@@ -1,0 +1,1 @@
+export { EventTabsLayout as default } from '../../../features/dashboard/event-tabs-layout';

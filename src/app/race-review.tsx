@@ -1,0 +1,1 @@
+export { RaceReviewScreen as default } from '../features/race-review/race-review-screen';

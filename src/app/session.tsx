@@ -1,0 +1,1 @@
+export { SessionEditorScreen as default } from '../features/plan/session-editor/session-editor-screen';

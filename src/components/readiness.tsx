@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { getReadinessLevel, type ReadinessLevel } from '../domain/readiness/compute-readiness';
+import { ScoreRing } from '../ui/charts/score-ring';
+import type { ColorName } from '../ui/theme/colors';
+
+const LEVELS: Record<ReadinessLevel, { word: string; headline: string; color: ColorName }> = {
+  low: { word: 'Low', headline: 'Take it easy', color: 'danger' },
+  fair: { word: 'Fair', headline: 'Listen to your body', color: 'warning' },
+  good: { word: 'Good', headline: 'Good to train', color: 'success' },
+  high: { word: 'Great', headline: 'Ready for anything', color: 'success' },
+};
+
+export function describeReadiness(readiness: number): (typeof LEVELS)[ReadinessLevel] {
+  return LEVELS[getReadinessLevel(readiness)];
+}
+
+export function ReadinessRing({
+  readiness,
+  isLarge,
+}: {
+  readiness: number | null;
+  isLarge?: boolean;
+}): ReactNode {
+  return (
+    <ScoreRing
+      score={readiness}
+      color={describeReadiness(readiness ?? 0).color}
+      isLarge={isLarge}
+    />
+  );
+}

@@ -1,0 +1,118 @@
+import type { ReactNode } from 'react';
+import { getCompletedMinutes, getCompletedRpe } from '../domain/load/session-load';
+import type { Session } from '../domain/model/session';
+import type { DistanceUnit } from '../domain/model/settings';
+import type { SessionState } from '../domain/sessions/session-state';
+import { formatDistance, getDisplayUnit } from '../domain/text/distance';
+import { formatDuration, formatSignedPercent } from '../domain/text/format-quantity';
+import { formatRpe, getSessionTitle } from '../domain/text/session-labels';
+import { CheckMark } from '../ui/fields/check-mark';
+import { Column, Row } from '../ui/layout';
+import { Tag } from '../ui/tag';
+import { Text } from '../ui/text';
+import type { Tone } from '../ui/theme/colors';
+import { Touchable } from '../ui/touchable';
+import { KindBadge } from './sport-icons';
+
+interface SessionRowProps {
+  session: Session;
+  state: SessionState;
+  distanceUnit: DistanceUnit;
+  /** The workout in one line, or empty. */
+  outline: string;
+  onPress: () => void;
+  onLongPress?: () => void;
+  /** Omit it for a session whose completion cannot be toggled. */
+  onToggle?: () => void;
+}
+
+export function describeEffort(session: Session, distanceUnit: DistanceUnit): string {
+  const isCompleted = session.status === 'completed';
+  const rpeText = formatRpe(isCompleted ? getCompletedRpe(session) : (session.plannedRpe ?? 0));
+  return [
+    formatDuration(isCompleted ? getCompletedMinutes(session) : (session.plannedMinutes ?? 0)),
+    session.isRpeEstimated ? `${rpeText} (estimated)` : rpeText,
+    session.distanceMeters
+      ? formatDistance(session.distanceMeters, getDisplayUnit(session.kind, distanceUnit))
+      : '',
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+function getStateTag(session: Session, state: SessionState): { label: string; tone: Tone } | null {
+  if (state === 'missed') return { label: 'Missed', tone: 'warning' };
+  if (state === 'skipped') return { label: 'Skipped', tone: 'neutral' };
+  if (state === 'unplanned')
+    return { label: session.eventId === null ? 'History' : 'Unplanned', tone: 'neutral' };
+  return state === 'planned' && session.adjustedPct !== 0
+    ? { label: formatSignedPercent(session.adjustedPct), tone: 'info' }
+    : null;
+}
+
+export function SessionRow({
+  session,
+  state,
+  distanceUnit,
+  outline,
+  onPress,
+  onLongPress,
+  onToggle,
+}: SessionRowProps): ReactNode {
+  const title = getSessionTitle(session);
+  const detail = state === 'recovery' ? session.description : describeEffort(session, distanceUnit);
+  const tag = getStateTag(session, state);
+  const isCompleted = session.status === 'completed';
+  return (
+    <Row style={{ gap: 0, marginRight: -10 }}>
+      <Touchable
+        label={[title, detail, tag?.label, outline, isCompleted && 'Completed']
+          .filter(Boolean)
+          .join(', ')}
+        onPress={onPress}
+        onLongPress={onLongPress}
+        style={{ flex: 1, paddingVertical: 10 }}
+      >
+        <Row gap="md">
+          <KindBadge kind={session.kind} />
+          <Column isFlexible>
+            <Row isWrapping style={{ rowGap: 0 }}>
+              <Text
+                variant={state === 'recovery' ? 'body' : 'bodyStrong'}
+                color={
+                  state === 'recovery' || state === 'skipped' ? 'textSecondary' : 'textPrimary'
+                }
+              >
+                {title}
+              </Text>
+              {tag && <Tag {...tag} />}
+            </Row>
+            {detail !== null && (
+              <Text variant="caption" numberOfLines={state === 'recovery' ? 2 : undefined}>
+                {detail}
+              </Text>
+            )}
+            {outline !== '' && (
+              <Text variant="caption" color="textPrimary">
+                {outline}
+              </Text>
+            )}
+          </Column>
+        </Row>
+      </Touchable>
+      {onToggle ? (
+        <Touchable
+          role="checkbox"
+          label={`${title} done`}
+          aria-checked={isCompleted}
+          onPress={onToggle}
+          style={{ alignItems: 'center' }}
+        >
+          <CheckMark isChecked={isCompleted} />
+        </Touchable>
+      ) : (
+        <Column style={{ paddingHorizontal: 10 }}>{isCompleted && <CheckMark isChecked />}</Column>
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,61 @@
+import type { ScaleName } from '../../domain/model/check-in';
+import type { ReadinessFactor } from '../../domain/readiness/compute-readiness';
+import { capitalizeText, formatList } from '../../domain/text/format-quantity';
+
+/** `meanings` holds the words for the answers 1 to 5. */
+export const SCALES: Record<ScaleName, { label: string; meanings: readonly string[] }> = {
+  sleepQuality: {
+    label: 'Sleep quality',
+    meanings: ['Terrible', 'Restless', 'Okay', 'Good', 'Great'],
+  },
+  fatigue: {
+    label: 'Fatigue',
+    meanings: ['Fully rested', 'A little tired', 'Tired', 'Very tired', 'Exhausted'],
+  },
+  soreness: { label: 'Soreness', meanings: ['None', 'Slight', 'Noticeable', 'Sore', 'Very sore'] },
+  mood: { label: 'Mood', meanings: ['Very low', 'Low', 'Okay', 'Good', 'Great'] },
+  energy: { label: 'Energy', meanings: ['Drained', 'Low', 'Okay', 'Good', 'Buzzing'] },
+  stress: { label: 'Stress', meanings: ['Calm', 'A little', 'Some', 'Stressed', 'Very stressed'] },
+  appetite: { label: 'Appetite', meanings: ['None', 'Poor', 'Okay', 'Good', 'Hearty'] },
+};
+
+const RAISING_NAMES: Partial<Record<ReadinessFactor, string>> = {
+  fatigue: 'low fatigue',
+  soreness: 'low soreness',
+  stress: 'low stress',
+};
+
+const MAX_NAMED_FACTORS = 2;
+
+function getFactorName(factor: ReadinessFactor): string {
+  if (factor === 'shortSleep') return 'short sleep';
+  if (factor === 'raisedRestingHr') return 'a raised resting heart rate';
+  return SCALES[factor].label.toLowerCase();
+}
+
+function describeFactors(
+  names: readonly string[],
+  singularVerb: string,
+  pluralVerb: string,
+): string {
+  if (names.length === 0) return '';
+  return `${capitalizeText(formatList(names.slice(0, MAX_NAMED_FACTORS)))} ${names.length === 1 ? singularVerb : pluralVerb}.`;
+}
+
+export function describeReadinessFactors({
+  raising,
+  lowering,
+}: {
+  raising: ReadinessFactor[];
+  lowering: ReadinessFactor[];
+}): string {
+  const sentences = [
+    describeFactors(
+      raising.map((factor) => RAISING_NAMES[factor] ?? getFactorName(factor)),
+      'lifts it',
+      'lift it',
+    ),
+    describeFactors(lowering.map(getFactorName), 'holds it back', 'hold it back'),
+  ];
+  return sentences.join(' ').trim() || 'Your score updates as you answer.';
+}

@@ -1,0 +1,49 @@
+import { router } from 'expo-router';
+import { observer } from 'mobx-react-lite';
+import type { ReactNode } from 'react';
+import { useWrite } from '../../components/use-write';
+import { useEventModel, useStores } from '../../stores/store-context';
+import { Button } from '../../ui/button';
+import { Notice } from '../../ui/notice';
+
+/** Says when an upcoming event is not active, or when its log has lapsed. */
+export const EventNotice = observer(function EventNotice(): ReactNode {
+  const { event, loggingStatus } = useEventModel();
+  const { events } = useStores();
+  const { runWrite } = useWrite();
+
+  if (!event.isActive) {
+    return (
+      <Notice
+        icon="star"
+        title="Not your active event"
+        message="You can look ahead and edit this plan. Daily advice follows the active event."
+      >
+        <Button
+          label="Make active"
+          variant="subtle"
+          onPress={() => runWrite(() => events.activateEvent(event.id))}
+        />
+      </Notice>
+    );
+  }
+  if (!loggingStatus.isLapsed) return null;
+  return (
+    <Notice
+      icon="repeat"
+      title="Welcome back"
+      message="Nothing has been logged for 4 weeks. Confirm what you train now, and the plan picks up from today."
+    >
+      <Button
+        label="Restart the plan"
+        variant="subtle"
+        onPress={() =>
+          router.navigate({
+            pathname: '/event-editor',
+            params: { eventId: event.id, mode: 'restart' },
+          })
+        }
+      />
+    </Notice>
+  );
+});

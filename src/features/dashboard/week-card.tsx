@@ -1,0 +1,60 @@
+import { observer } from 'mobx-react-lite';
+import type { ReactNode } from 'react';
+import { getWeekRange } from '../../domain/dates/week';
+import {
+  formatDuration,
+  formatInteger,
+  formatPercent,
+  formatQuantity,
+} from '../../domain/text/format-quantity';
+import { useEventModel, useStores } from '../../stores/store-context';
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { ProgressStat } from '../../ui/stat';
+import { Text } from '../../ui/text';
+
+export const WeekCard = observer(function WeekCard({
+  onLogSessions,
+}: {
+  onLogSessions: () => void;
+}): ReactNode {
+  const model = useEventModel();
+  const { weekStart } = useStores().settings.current;
+  const totals = model.computeTotals(getWeekRange(model.today, weekStart));
+  const unloggedCount = model.event.isActive ? model.loggingStatus.unloggedSessions.length : 0;
+  if (totals.plannedLoad === 0 && totals.completedLoad === 0 && unloggedCount === 0) return null;
+  const soFarText =
+    totals.complianceSoFarPct === null
+      ? ''
+      : ` · ${formatPercent(totals.complianceSoFarPct)} so far`;
+  return (
+    <Card
+      title="This week"
+      accessory={
+        <Text variant="caption">{`${formatPercent(totals.compliancePct)} compliance${soFarText}`}</Text>
+      }
+    >
+      <ProgressStat
+        label="Time"
+        completed={totals.completedMinutes}
+        planned={totals.plannedMinutes}
+        formatValue={formatDuration}
+      />
+      <ProgressStat
+        label="Load"
+        completed={totals.completedLoad}
+        planned={totals.plannedLoad}
+        formatValue={formatInteger}
+      />
+      {unloggedCount > 0 && (
+        <Button
+          isSmall
+          label={`${formatQuantity(unloggedCount, 'session')} to log`}
+          icon="checklist"
+          variant="subtle"
+          onPress={onLogSessions}
+        />
+      )}
+    </Card>
+  );
+});

@@ -1,0 +1,153 @@
+import { useState, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { listWeekdays, type Weekday } from '../../../domain/dates/week';
+import type { BaselineFormValues } from '../../../domain/input/event-form';
+import type { TaperShape } from '../../../domain/model/event';
+import { formatWeekday } from '../../../domain/text/format-date';
+import { KIND_LABELS } from '../../../domain/text/session-labels';
+import { useStores } from '../../../stores/store-context';
+import { Card } from '../../../ui/card';
+import { Chips, type ChipOption } from '../../../ui/fields/chips';
+import { Field } from '../../../ui/fields/field';
+import { FieldError } from '../../../ui/fields/field-error';
+import { SegmentedControl } from '../../../ui/fields/segmented-control';
+import { Icon } from '../../../ui/icon';
+import { Column, Divider } from '../../../ui/layout';
+import { ListRow } from '../../../ui/list-row';
+import { SPACING } from '../../../ui/theme/metrics';
+import { useEventForm } from './use-event-form';
+import { usePlanFields, type PlanSectionProps } from './use-plan-fields';
+
+const SHAPE_OPTIONS: { value: TaperShape; label: string; hint: string }[] = [
+  { value: 'linear', label: 'Linear', hint: 'A little less each day' },
+  { value: 'exponential', label: 'Fast exponential', hint: 'Most of the cut comes early' },
+  { value: 'step', label: 'Step', hint: 'The whole cut from day one' },
+];
+
+interface WeekdayFieldProps {
+  label: string;
+  hint?: string;
+  selection: Weekday | null | Weekday[];
+  onPress: (weekday: Weekday) => void;
+}
+
+function WeekdayField({ label, hint, selection, onPress }: WeekdayFieldProps): ReactNode {
+  const { weekStart } = useStores().settings.current;
+  const options: ChipOption<Weekday>[] = listWeekdays(weekStart).map((weekday) => ({
+    value: weekday,
+    label: formatWeekday(weekday, 'weekday'),
+    accessibilityLabel: `${label}: ${formatWeekday(weekday)}`,
+  }));
+  return (
+    <Field label={label} hint={hint}>
+      <Chips label={label} options={options} selection={selection} onPress={onPress} />
+    </Field>
+  );
+}
+
+function SportDays({
+  baseline,
+  onChange,
+}: {
+  baseline: BaselineFormValues;
+  onChange: (baseline: BaselineFormValues) => void;
+}): ReactNode {
+  const { sport, longWeekday, blockedWeekdays } = baseline;
+
+  function toggleBlockedWeekday(weekday: Weekday): void {
+    const otherWeekdays = blockedWeekdays.filter((other) => other !== weekday);
+    onChange({
+      ...baseline,
+      blockedWeekdays: blockedWeekdays.includes(weekday)
+        ? otherWeekdays
+        : [...otherWeekdays, weekday].sort(),
+    });
+  }
+
+  return (
+    <>
+      <Divider />
+      {sport !== 'strength' && (
+        <WeekdayField
+          label={`${KIND_LABELS[sport]} long day`}
+          hint={longWeekday === null ? 'The weekend, unless you choose' : undefined}
+          selection={longWeekday}
+          onPress={(weekday) =>
+            onChange({ ...baseline, longWeekday: weekday === longWeekday ? null : weekday })
+          }
+        />
+      )}
+      <WeekdayField
+        label={`Days you can’t ${sport === 'strength' ? 'lift' : sport}`}
+        selection={blockedWeekdays}
+        onPress={toggleBlockedWeekday}
+      />
+    </>
+  );
+}
+
+function ShapeFields(): ReactNode {
+  const { control, updateValues } = useEventForm();
+  const [taperShape, recoveryWeekday, baselines] = useWatch({
+    control,
+    name: ['taperShape', 'recoveryWeekday', 'baselines'],
+  });
+  return (
+    <Column gap="lg" style={{ paddingVertical: SPACING.md }}>
+      <Field
+        label="Taper shape"
+        hint={SHAPE_OPTIONS.find(({ value }) => value === taperShape)?.hint}
+      >
+        <SegmentedControl
+          label="Taper shape"
+          options={SHAPE_OPTIONS}
+          value={taperShape}
+          onChange={(value) => updateValues({ taperShape: value })}
+        />
+      </Field>
+      <WeekdayField
+        label="Recovery day"
+        selection={recoveryWeekday}
+        onPress={(weekday) => updateValues({ recoveryWeekday: weekday })}
+      />
+      {baselines.map((baseline) => (
+        <SportDays
+          key={baseline.sport}
+          baseline={baseline}
+          onChange={(changed) =>
+            updateValues({
+              baselines: baselines.map((other) =>
+                other.sport === changed.sport ? changed : other,
+              ),
+            })
+          }
+        />
+      ))}
+    </Column>
+  );
+}
+
+function ConflictMessage({ schema }: Pick<PlanSectionProps, 'schema'>): ReactNode {
+  return <FieldError message={usePlanFields(schema).conflictMessage} />;
+}
+
+export function ShapeCard({ schema }: PlanSectionProps): ReactNode {
+  const [isExpanded, setIsExpanded] = useState(false);
+  return (
+    <>
+      <Card isList>
+        <ListRow
+          label="Shape the plan"
+          detail="Taper shape, recovery day, long days, days you can’t train"
+          aria-expanded={isExpanded}
+          accessory={
+            <Icon name={isExpanded ? 'collapse' : 'expand'} color="textSecondary" size={20} />
+          }
+          onPress={() => setIsExpanded(!isExpanded)}
+        />
+        {isExpanded && <ShapeFields />}
+      </Card>
+      <ConflictMessage schema={schema} />
+    </>
+  );
+}

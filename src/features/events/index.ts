@@ -1,0 +1,2 @@
+export { confirmAndDeleteEvent } from './confirm-and-delete-event';
+export { NextEventNotice } from './next-event-notice';

@@ -1,0 +1,2 @@
+export { DaySessions } from './day-sessions';
+export { UnloggedSheet } from './unlogged-sheet';

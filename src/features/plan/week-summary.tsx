@@ -1,0 +1,97 @@
+import { observer } from 'mobx-react-lite';
+import type { ReactNode } from 'react';
+import type { DateRange } from '../../domain/dates/local-date';
+import { formatDateRange } from '../../domain/text/format-date';
+import { formatDuration, formatInteger, formatPercent } from '../../domain/text/format-quantity';
+import { useEventModel } from '../../stores/store-context';
+import { Button, IconButton } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { Column, Divider, Row } from '../../ui/layout';
+import { Stat } from '../../ui/stat';
+import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/theme/metrics';
+import { describeWeek } from './describe-week';
+
+interface WeekSummaryProps {
+  week: DateRange;
+  hasPrevious: boolean;
+  hasNext: boolean;
+  onTurn: (direction: 1 | -1) => void;
+  /** Omitted while the week holds today. */
+  onJumpToToday?: () => void;
+}
+
+export const WeekSummary = observer(function WeekSummary({
+  week,
+  hasPrevious,
+  hasNext,
+  onTurn,
+  onJumpToToday,
+}: WeekSummaryProps): ReactNode {
+  const model = useEventModel();
+  const totals = model.computeTotals(week);
+  const year = week.endDate.slice(0, 4);
+  return (
+    <Column gap="sm" style={{ paddingBottom: SPACING.md }}>
+      <Card>
+        <Row style={{ gap: 0, marginHorizontal: -SPACING.sm, marginVertical: -SPACING.xs }}>
+          <IconButton
+            icon="back"
+            label="Previous week"
+            variant="plain"
+            isDisabled={!hasPrevious}
+            onPress={() => onTurn(-1)}
+          />
+          <Column isFlexible aria-live="polite">
+            <Text variant="heading" align="center" role="heading">
+              {formatDateRange(week)}
+              {!model.today.startsWith(year) && ` ${year}`}
+            </Text>
+            <Text variant="caption" align="center">
+              {describeWeek(model.event, week)}
+              {model.isDone && ' · Read-only'}
+            </Text>
+          </Column>
+          <IconButton
+            icon="forward"
+            label="Next week"
+            variant="plain"
+            isDisabled={!hasNext}
+            onPress={() => onTurn(1)}
+          />
+        </Row>
+        <Divider />
+        <Row isSpread isWrapping align="flex-start" gap="md">
+          <Stat
+            label="Time"
+            value={formatDuration(totals.completedMinutes)}
+            caption={`of ${formatDuration(totals.plannedMinutes)}`}
+          />
+          <Stat
+            label="Load"
+            value={formatInteger(totals.completedLoad)}
+            caption={`of ${formatInteger(totals.plannedLoad)}`}
+          />
+          <Stat
+            label="Compliance"
+            value={formatPercent(totals.compliancePct)}
+            caption={
+              totals.complianceSoFarPct === null
+                ? undefined
+                : `${formatPercent(totals.complianceSoFarPct)} so far`
+            }
+          />
+        </Row>
+        {onJumpToToday && (
+          <Button
+            isSmall
+            label="Jump to today"
+            icon="today"
+            variant="subtle"
+            onPress={onJumpToToday}
+          />
+        )}
+      </Card>
+    </Column>
+  );
+});

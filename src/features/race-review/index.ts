@@ -1,0 +1,1 @@
+export { RaceReviewCard } from './race-review-card';

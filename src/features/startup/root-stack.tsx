@@ -1,0 +1,66 @@
+import { Stack } from 'expo-router';
+import { autorun } from 'mobx';
+import { observer } from 'mobx-react-lite';
+import { useEffect, useLayoutEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { useDependencies } from '../../dependencies';
+import type { StartupStore } from '../../stores/startup-store';
+import { useStores } from '../../stores/store-context';
+import { Screen } from '../../ui/screen';
+import { applyTheme } from '../../ui/theme/apply-theme';
+import { useTodayRefresh } from './use-today-refresh';
+
+const MODAL_ROUTES = ['event-editor', 'session', 'check-in', 'note', 'race-review', 'erase'];
+const MODAL_OPTIONS = { presentation: 'fullScreenModal', animation: 'slide_from_bottom' } as const;
+
+/** Lets the events list paint before the history is read. */
+const HISTORY_PREFETCH_DELAY_MS = 300;
+
+interface StartupProps {
+  startup: StartupStore;
+}
+
+/** Holds back a screen until the history is loaded. Only the events list works without it. */
+const HistoryGate = observer(function HistoryGate({
+  startup,
+  children,
+}: PropsWithChildren<StartupProps>): ReactNode {
+  const { isHistoryLoaded } = useStores().data;
+  useEffect(() => {
+    if (!isHistoryLoaded) void startup.loadHistory();
+  }, [isHistoryLoaded, startup]);
+  return isHistoryLoaded ? children : <Screen />;
+});
+
+export function RootStack({ startup }: StartupProps): ReactNode {
+  const { settings } = useStores();
+  const { setSystemTheme } = useDependencies();
+  useTodayRefresh();
+
+  useLayoutEffect(
+    () =>
+      autorun(() => {
+        setSystemTheme(settings.current.theme);
+        applyTheme(settings.current.theme);
+      }),
+    [settings, setSystemTheme],
+  );
+
+  useEffect(() => {
+    const timer = setTimeout(() => void startup.loadHistory(), HISTORY_PREFETCH_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [startup]);
+
+  return (
+    <Stack
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ route, children }) =>
+        route.name === 'index' ? children : <HistoryGate startup={startup}>{children}</HistoryGate>
+      }
+    >
+      <Stack.Screen name="index" />
+      {MODAL_ROUTES.map((name) => (
+        <Stack.Screen key={name} name={name} options={MODAL_OPTIONS} />
+      ))}
+    </Stack>
+  );
+}

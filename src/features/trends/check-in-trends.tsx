@@ -1,0 +1,100 @@
+import { observer } from 'mobx-react-lite';
+import { useState, type ReactNode } from 'react';
+import { getReadiness, type CheckIn } from '../../domain/model/check-in';
+import { computeMean } from '../../domain/numbers';
+import { formatRelativeDate } from '../../domain/text/format-date';
+import { formatInteger } from '../../domain/text/format-quantity';
+import { useStores } from '../../stores/store-context';
+import { LineChart } from '../../ui/charts/line-chart';
+import { Stat } from '../../ui/stat';
+import { Text } from '../../ui/text';
+import type { ColorName } from '../../ui/theme/colors';
+import { TrendCard } from './trend-card';
+import { listDateLabels, type TrendProps } from './trend-dates';
+
+interface Metric {
+  label: string;
+  unit: string;
+  color: ColorName;
+  explanation: string;
+  dataPointNames: [string, string];
+  includedValues: number[];
+  getValue: (checkIn: CheckIn) => number | null;
+}
+
+const READINESS: Metric = {
+  label: 'Readiness',
+  unit: '',
+  color: 'success',
+  explanation:
+    'How you said you felt, from 0 to 100. One low day means little; several in a row mean ease off. Gaps are days without a check-in.',
+  dataPointNames: ['check-in', 'check-ins'],
+  includedValues: [40, 100],
+  getValue: getReadiness,
+};
+
+const RESTING_HR: Metric = {
+  label: 'Resting HR',
+  unit: ' bpm',
+  color: 'danger',
+  explanation:
+    'Your pulse on waking. Several days above your usual can be an early sign of illness or too much training.',
+  dataPointNames: ['reading', 'readings'],
+  includedValues: [],
+  getValue: ({ restingHr }) => restingHr,
+};
+
+const CheckInTrend = observer(function CheckInTrend({
+  dates,
+  metric,
+}: TrendProps & { metric: Metric }): ReactNode {
+  const { checkIns, clock } = useStores();
+  const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
+  const values = dates.map((date) => {
+    const checkIn = checkIns.byDate.get(date);
+    return checkIn ? metric.getValue(checkIn) : null;
+  });
+  const readings = values.filter((value) => value !== null);
+  const shownIndex = selectedIndex ?? values.findLastIndex((value) => value !== null);
+  const shownValue = values[shownIndex] ?? null;
+  const shownDate = dates[shownIndex];
+
+  return (
+    <TrendCard
+      dataPointCount={readings.length}
+      dataPointNames={metric.dataPointNames}
+      explanation={metric.explanation}
+      figures={
+        <>
+          <Stat
+            label={metric.label}
+            value={shownValue === null ? '—' : `${shownValue}${metric.unit}`}
+          />
+          {shownDate !== undefined && (
+            <Text variant="caption">{formatRelativeDate(shownDate, clock.today)}</Text>
+          )}
+        </>
+      }
+    >
+      <LineChart
+        summary={`${metric.label} over ${dates.length / 7} weeks: from ${Math.min(...readings)} to ${Math.max(...readings)}, average ${formatInteger(computeMean(readings) ?? 0)}.`}
+        height={130}
+        pointCount={dates.length}
+        series={[{ values, color: metric.color, style: 'dotted' }]}
+        includedValues={metric.includedValues}
+        xLabels={listDateLabels(dates, clock.today)}
+        formatTick={formatInteger}
+        selectedIndex={selectedIndex}
+        onSelect={setSelectedIndex}
+      />
+    </TrendCard>
+  );
+});
+
+export function ReadinessTrend({ dates }: TrendProps): ReactNode {
+  return <CheckInTrend dates={dates} metric={READINESS} />;
+}
+
+export function RestingHrTrend({ dates }: TrendProps): ReactNode {
+  return <CheckInTrend dates={dates} metric={RESTING_HR} />;
+}

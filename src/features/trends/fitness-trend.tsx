@@ -1,0 +1,55 @@
+import { observer } from 'mobx-react-lite';
+import { useState, type ReactNode } from 'react';
+import { formatRelativeDate } from '../../domain/text/format-date';
+import { formatInteger } from '../../domain/text/format-quantity';
+import { useEventModel, useStores } from '../../stores/store-context';
+import { LineChart } from '../../ui/charts/line-chart';
+import { Row } from '../../ui/layout';
+import { Stat } from '../../ui/stat';
+import { Text } from '../../ui/text';
+import { TrendCard } from './trend-card';
+import { alignByDate, describeTrainingData, listDateLabels, type TrendProps } from './trend-dates';
+
+const EXPLANATION =
+  'Fitness, the thick line, is your last 6 weeks of training. Fatigue, the thin one, is your last week. A good taper sheds fatigue and keeps nearly all the fitness.';
+
+export const FitnessTrend = observer(function FitnessTrend({ dates }: TrendProps): ReactNode {
+  const { fitnessPoints, today } = useEventModel();
+  const { log } = useStores().fitness;
+  const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
+  const points = alignByDate(dates, fitnessPoints);
+  const shownIndex = selectedIndex ?? dates.length - 1;
+  const shownPoint = points[shownIndex];
+  const fitnessText = shownPoint ? formatInteger(shownPoint.fitness) : '—';
+  const fatigueText = shownPoint ? formatInteger(shownPoint.fatigue) : '—';
+
+  return (
+    <TrendCard
+      {...describeTrainingData(dates, log)}
+      explanation={EXPLANATION}
+      figures={
+        <>
+          <Row gap="xl">
+            <Stat label="Fitness" labelColor="info" value={fitnessText} />
+            <Stat label="Fatigue" labelColor="bike" value={fatigueText} />
+          </Row>
+          <Text variant="caption">{formatRelativeDate(dates[shownIndex] ?? today, today)}</Text>
+        </>
+      }
+    >
+      <LineChart
+        summary={`Fitness and fatigue over ${dates.length / 7} weeks. Fitness ${fitnessText}, fatigue ${fatigueText}.`}
+        height={130}
+        pointCount={dates.length}
+        series={[
+          { values: points.map((point) => point?.fatigue ?? null), color: 'bike', style: 'thin' },
+          { values: points.map((point) => point?.fitness ?? null), color: 'info', style: 'area' },
+        ]}
+        xLabels={listDateLabels(dates, today)}
+        formatTick={formatInteger}
+        selectedIndex={selectedIndex}
+        onSelect={setSelectedIndex}
+      />
+    </TrendCard>
+  );
+});

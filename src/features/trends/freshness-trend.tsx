@@ -1,0 +1,81 @@
+import { observer } from 'mobx-react-lite';
+import { useState, type ReactNode } from 'react';
+import {
+  describeFreshness,
+  FRESHNESS_CHART_PROPS,
+  FreshnessFigure,
+} from '../../components/freshness';
+import { addDays } from '../../domain/dates/local-date';
+import { formatDate } from '../../domain/text/format-date';
+import { useEventModel, useStores } from '../../stores/store-context';
+import { LineChart } from '../../ui/charts/line-chart';
+
+import { TrendCard } from './trend-card';
+import { alignByDate, describeTrainingData, listDateLabels, type TrendProps } from './trend-dates';
+
+const EXPLANATION =
+  'Fitness minus fatigue, each morning. Between +5 and +25 you’re fresh enough to race.';
+const FORECAST_NOTE = 'The dashed line is an estimate, if you follow the plan.';
+const UNLOGGED_NOTE = 'Most of last week is unlogged and counts as rest, so this reads too high.';
+const BASELINE_NOTE =
+  'For now this rests mostly on the usual week you entered, not on logged training.';
+
+export const FreshnessTrend = observer(function FreshnessTrend({ dates }: TrendProps): ReactNode {
+  const model = useEventModel();
+  const { log } = useStores().fitness;
+  const { today, forecastPoints, isFreshnessReliable } = model;
+  const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
+
+  const lastIndex = dates.length - 1;
+  const pastPoints = alignByDate(dates, model.fitnessPoints);
+  const points = [...pastPoints, ...forecastPoints.slice(1)];
+  const values = points.map((point) => point?.freshness ?? null);
+  const shownIndex = selectedIndex ?? lastIndex;
+  const shownDate = addDays(model.trendEndDate, shownIndex - lastIndex);
+  const currentValue = values[lastIndex] ?? 0;
+  const raceValue = forecastPoints.length > 1 ? forecastPoints.at(-1)?.freshness : undefined;
+  const notes = [
+    EXPLANATION,
+    raceValue !== undefined && FORECAST_NOTE,
+    !isFreshnessReliable && UNLOGGED_NOTE,
+    model.isFitnessMostlyEstimated && BASELINE_NOTE,
+  ];
+
+  return (
+    <TrendCard
+      {...describeTrainingData(dates, log)}
+      explanation={notes.filter(Boolean).join(' ')}
+      figures={
+        <>
+          <FreshnessFigure
+            label={`Freshness ${shownDate === today ? 'this morning' : formatDate(shownDate, 'dayMonth')}`}
+            value={values[shownIndex] ?? null}
+            isUnlabelled={!isFreshnessReliable}
+          />
+          {raceValue !== undefined && (
+            <FreshnessFigure label="Race-day estimate" value={raceValue} />
+          )}
+        </>
+      }
+    >
+      <LineChart
+        {...FRESHNESS_CHART_PROPS}
+        summary={`Freshness over ${dates.length / 7} weeks, ending at ${describeFreshness(currentValue)}.${raceValue === undefined ? '' : ` Race-day estimate ${describeFreshness(raceValue)}.`}`}
+        pointCount={points.length}
+        series={[
+          {
+            values: values.map((value, index) => (index >= lastIndex ? value : null)),
+            color: 'success',
+            style: 'dashed',
+          },
+          { values: values.slice(0, dates.length), color: 'textPrimary' },
+        ]}
+        xLabels={listDateLabels(dates, today)}
+        restingIndex={lastIndex}
+        flag={raceValue === undefined ? undefined : { index: points.length - 1, value: raceValue }}
+        selectedIndex={selectedIndex}
+        onSelect={setSelectedIndex}
+      />
+    </TrendCard>
+  );
+});

@@ -1,0 +1,94 @@
+import { scaleLinear } from 'd3-scale';
+import type { ReactNode } from 'react';
+import { View, type GestureResponderEvent } from 'react-native';
+import { useDependencies } from '../../dependencies';
+import { MIN_TARGET_SIZE, RADIUS, SPACING } from '../theme/metrics';
+import { usePalette } from '../theme/palette-context';
+import { useMeasuredWidth } from '../use-measured-width';
+
+interface SliderProps {
+  label: string;
+  min: number;
+  max: number;
+  step: number;
+  value: number;
+  valueText: string;
+  onChange: (value: number) => void;
+}
+
+const THUMB_SIZE = 28;
+const TRACK_STYLE = {
+  position: 'absolute',
+  height: 6,
+  borderRadius: RADIUS.pill,
+  pointerEvents: 'none',
+} as const;
+
+/** Fills from zero to the value. The system sliders fill from their minimum and take no label. */
+export function Slider({
+  label,
+  min,
+  max,
+  step,
+  value,
+  valueText,
+  onChange,
+}: SliderProps): ReactNode {
+  const { colors } = usePalette();
+  const { triggerHaptic } = useDependencies();
+  const { width, onLayout } = useMeasuredWidth(2 * SPACING.lg);
+  const toX = scaleLinear([min, max], [THUMB_SIZE / 2, width - THUMB_SIZE / 2]).clamp(true);
+
+  function changeValue(nextValue: number): void {
+    if (nextValue === value || nextValue < min || nextValue > max) return;
+    triggerHaptic('selection');
+    onChange(nextValue);
+  }
+
+  function handleTouch({ nativeEvent }: GestureResponderEvent): void {
+    changeValue(Math.round(toX.invert(nativeEvent.locationX) / step) * step);
+  }
+
+  return (
+    <View
+      accessible
+      role="slider"
+      aria-label={label}
+      aria-valuemin={min}
+      aria-valuemax={max}
+      aria-valuenow={value}
+      aria-valuetext={valueText}
+      accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+      onAccessibilityAction={({ nativeEvent }) =>
+        changeValue(value + (nativeEvent.actionName === 'increment' ? step : -step))
+      }
+      onLayout={onLayout}
+      onStartShouldSetResponder={() => true}
+      onResponderTerminationRequest={() => false}
+      onResponderGrant={handleTouch}
+      onResponderMove={handleTouch}
+      style={{ height: MIN_TARGET_SIZE, justifyContent: 'center' }}
+    >
+      <View style={{ ...TRACK_STYLE, width, backgroundColor: colors.border }} />
+      <View
+        style={{
+          ...TRACK_STYLE,
+          left: Math.min(toX(0), toX(value)),
+          width: Math.abs(toX(value) - toX(0)),
+          backgroundColor: colors.accent,
+        }}
+      />
+      <View
+        style={{
+          ...TRACK_STYLE,
+          left: toX(value) - THUMB_SIZE / 2,
+          width: THUMB_SIZE,
+          height: THUMB_SIZE,
+          borderWidth: 3,
+          borderColor: colors.accent,
+          backgroundColor: colors.surface,
+        }}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,105 @@
+import { BottomSheet, type BottomSheetMethods } from '@expo/ui/community/bottom-sheet';
+import {
+  createContext,
+  use,
+  useCallback,
+  useRef,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './button';
+import { Row } from './layout';
+import { Text } from './text';
+import { SPACING } from './theme/metrics';
+import { usePalette } from './theme/palette-context';
+
+/** `afterClose` runs once the sheet is gone: iOS presents no alert or modal while one closes. */
+type CloseSheet = (afterClose?: () => void) => void;
+
+const CloseSheetContext = createContext<CloseSheet | null>(null);
+
+export function useCloseSheet(): CloseSheet {
+  const closeSheet = use(CloseSheetContext);
+  if (!closeSheet) throw new Error('useCloseSheet requires a Sheet ancestor');
+  return closeSheet;
+}
+
+interface SheetProps extends PropsWithChildren {
+  title: string;
+  /** Stays visible while the content scrolls. */
+  footer?: ReactNode;
+  /** The owner unmounts the sheet here. */
+  onClosed: () => void;
+}
+
+const TOP_CLEARANCE = 56;
+
+/** Opens when mounted. */
+export function Sheet({ title, footer, onClosed, children }: SheetProps): ReactNode {
+  const { colors } = usePalette();
+  const { height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const sheetRef = useRef<BottomSheetMethods>(null);
+  const afterCloseRef = useRef<() => void>(undefined);
+
+  const closeSheet = useCallback<CloseSheet>((afterClose) => {
+    afterCloseRef.current = afterClose;
+    sheetRef.current?.close();
+  }, []);
+
+  function handleClose(): void {
+    onClosed();
+    afterCloseRef.current?.();
+  }
+
+  return (
+    <BottomSheet
+      ref={sheetRef}
+      enablePanDownToClose
+      backgroundStyle={{
+        backgroundColor: colors.background,
+        padding: 0,
+        borderTopLeftRadius: 24,
+        borderTopRightRadius: 24,
+      }}
+      onClose={handleClose}
+    >
+      <CloseSheetContext value={closeSheet}>
+        <View
+          style={{
+            maxHeight: height - insets.top - insets.bottom - TOP_CLEARANCE,
+            paddingBottom: SPACING.lg,
+          }}
+        >
+          <Row isSpread style={{ paddingLeft: SPACING.lg, paddingRight: SPACING.xs }}>
+            <Text variant="heading" role="heading" numberOfLines={2}>
+              {title}
+            </Text>
+            <IconButton
+              icon="close"
+              label="Close sheet"
+              variant="plain"
+              onPress={() => closeSheet()}
+            />
+          </Row>
+          <ScrollView
+            nestedScrollEnabled
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={{ paddingHorizontal: SPACING.lg, gap: SPACING.md }}
+          >
+            {children}
+          </ScrollView>
+          {footer && (
+            <View
+              style={{ paddingHorizontal: SPACING.lg, paddingTop: SPACING.md, gap: SPACING.sm }}
+            >
+              {footer}
+            </View>
+          )}
+        </View>
+      </CloseSheetContext>
+    </BottomSheet>
+  );
+}

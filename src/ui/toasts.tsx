@@ -1,0 +1,88 @@
+import type { ReactNode } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { toast, Toaster } from 'sonner-native';
+import { TextButton } from './button';
+import { Icon } from './icon';
+import { Column, Row } from './layout';
+import { Text } from './text';
+import { RADIUS, SPACING } from './theme/metrics';
+import { PaletteContext } from './theme/palette-context';
+import { DARK_PALETTE } from './theme/themes';
+
+interface ToastContent {
+  message: string;
+  detail?: string;
+  isError?: boolean;
+  action?: { label: string; onPress: () => void };
+}
+
+const DURATION_MS = { brief: 2500, extended: 7000 };
+/** Clears the tab bar and a form's footer. */
+const BOTTOM_CLEARANCE = 76;
+
+let currentToastId: string | number | undefined;
+
+function dismissCurrentToast(): void {
+  if (currentToastId !== undefined) toast.dismiss(currentToastId);
+  currentToastId = undefined;
+}
+
+function ToastView({ message, detail, isError, action }: ToastContent): ReactNode {
+  const { colors } = DARK_PALETTE;
+  return (
+    <PaletteContext value={DARK_PALETTE}>
+      <Row
+        gap="md"
+        style={{
+          minHeight: 52,
+          marginHorizontal: SPACING.lg,
+          paddingHorizontal: SPACING.lg,
+          borderRadius: RADIUS.button,
+          borderWidth: 1,
+          borderColor: colors.barMuted,
+          backgroundColor: colors.surfaceInverse,
+        }}
+      >
+        <Icon
+          name={isError ? 'warning' : 'check'}
+          color={isError ? 'danger' : 'success'}
+          size={20}
+        />
+        <Column isFlexible style={{ paddingVertical: SPACING.md }}>
+          <Text variant="bodyStrong">{message}</Text>
+          {detail !== undefined && <Text variant="caption">{detail}</Text>}
+        </Column>
+        {action && (
+          <TextButton
+            label={action.label}
+            onPress={() => {
+              dismissCurrentToast();
+              action.onPress();
+            }}
+          />
+        )}
+      </Row>
+    </PaletteContext>
+  );
+}
+
+/** Replaces the current toast. An error appears at the top, where no keyboard can cover it. */
+export function showToast(content: ToastContent): void {
+  dismissCurrentToast();
+  AccessibilityInfo.announceForAccessibility(content.message);
+  currentToastId = toast.custom(<ToastView {...content} />, {
+    duration: content.action || content.isError ? DURATION_MS.extended : DURATION_MS.brief,
+    toasterId: content.isError ? 'errors' : undefined,
+  });
+}
+
+export function ToastHost(): ReactNode {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <>
+      <Toaster position="bottom-center" offset={bottom + BOTTOM_CLEARANCE} />
+      <Toaster id="errors" position="top-center" />
+    </>
+  );
+}
