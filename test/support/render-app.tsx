@@ -18,9 +18,12 @@ interface RenderOptions {
   connection?: MemoryConnection;
 }
 
-/** Lets queued writes, navigation and short timers finish. */
-export async function settleApp(milliseconds = 50) {
-  await act(() => jest.advanceTimersByTimeAsync(milliseconds));
+/** Runs `emitEvent`, if given, then lets queued writes, navigation and short timers finish. */
+export async function settleApp(milliseconds = 50, emitEvent?: () => void) {
+  await act(async () => {
+    emitEvent?.();
+    await jest.advanceTimersByTimeAsync(milliseconds);
+  });
 }
 
 function DatePickerStub({ onChange, onClose }) {

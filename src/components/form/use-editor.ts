@@ -18,8 +18,7 @@ export function useEditor(isDirty: boolean): Editor {
   const { runWrite, stopWriting } = useWrite();
   const isSavedRef = useRef(false);
 
-  async function confirmLeaving(): Promise<boolean | null> {
-    if (isSavedRef.current) return true;
+  function confirmDiscard(): Promise<boolean | null> {
     return showDialog({
       title: 'Discard your changes?',
       cancelLabel: 'Keep editing',
@@ -28,7 +27,11 @@ export function useEditor(isDirty: boolean): Editor {
   }
 
   usePreventRemove(isDirty, ({ data }) => {
-    void confirmLeaving().then((isConfirmed) => {
+    if (isSavedRef.current) {
+      navigation.dispatch(data.action);
+      return;
+    }
+    void confirmDiscard().then((isConfirmed) => {
       if (isConfirmed) navigation.dispatch(data.action);
     });
   });

@@ -24,6 +24,9 @@ export const WORKOUT_RPE: Record<WorkoutType, number> = {
 /** A session at this RPE or above counts as hard. */
 export const HARD_RPE = 6;
 
+/** A long session that a taper has cut below this is no longer described as long. */
+export const MIN_LONG_MINUTES = 45;
+
 export const SESSION_STATUSES = ['planned', 'completed', 'skipped'] as const;
 export type SessionStatus = (typeof SESSION_STATUSES)[number];
 

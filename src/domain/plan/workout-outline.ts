@@ -1,4 +1,4 @@
-import type { WorkoutType } from '../model/session';
+import { MIN_LONG_MINUTES, type WorkoutType } from '../model/session';
 import type { SessionKind, Sport } from '../model/sport';
 import { clampToRange } from '../numbers';
 
@@ -20,10 +20,10 @@ interface RepeatSet {
 
 const EASY_TERMS: Record<EnduranceSport, { warmUp: string; recovery: string; coolDown: string }> = {
   swim: { warmUp: 'Easy freestyle and drills', recovery: 'easy', coolDown: 'Easy, any stroke' },
-  bike: { warmUp: 'Easy spin, raising the cadence', recovery: 'easy spin', coolDown: 'Easy spin' },
+  bike: { warmUp: 'Easy spin, raising the cadence', recovery: 'easy', coolDown: 'Easy spin' },
   run: {
     warmUp: 'Easy jog, then a few strides',
-    recovery: 'easy jog',
+    recovery: 'jog',
     coolDown: 'Easy jog or walk',
   },
 };
@@ -107,8 +107,8 @@ function outlineRepeats(sport: EnduranceSport, set: RepeatSet, minutes: number):
   return [
     { title: 'Warm-up', detail: terms.warmUp, minutes: warmUpMinutes },
     {
-      title: `${count} × ${cycleMinutes - restMinutes} min ${set.effort}`,
-      detail: `${restMinutes} min ${terms.recovery} after each. ${set.cue}`,
+      title: `${count} × ${cycleMinutes - restMinutes} min ${set.effort} with ${restMinutes} min ${terms.recovery}`,
+      detail: set.cue,
       minutes: count * cycleMinutes,
     },
     {
@@ -125,7 +125,10 @@ function outlineContinuous(
   workoutType: 'easy' | 'long' | 'steady',
   minutes: number,
 ): OutlineStep[] {
-  const detail = CONTINUOUS_CUES[sport][workoutType];
+  const isShortened = workoutType === 'long' && minutes < MIN_LONG_MINUTES;
+  const detail = isShortened
+    ? 'Relaxed and even, finishing with plenty left'
+    : CONTINUOUS_CUES[sport][workoutType];
   if (workoutType !== 'steady') return [{ title: 'Easy throughout', detail, minutes }];
   if (minutes < MIN_STRUCTURED_MINUTES) return [{ title: 'Steady', detail, minutes }];
   const warmUpMinutes = Math.min(10, getWarmUpMinutes(minutes));

@@ -1,4 +1,4 @@
-import type { Session, WorkoutType } from '../model/session';
+import { MIN_LONG_MINUTES, type Session, type WorkoutType } from '../model/session';
 import type { SessionKind } from '../model/sport';
 
 export const KIND_LABELS: Record<SessionKind, string> = {
@@ -44,13 +44,12 @@ export function formatRpe(rpe: number): string {
   return `RPE ${rpe} ${getRpeWords(rpe)}`;
 }
 
-export function getSessionTitle({
-  kind,
-  workoutType,
-}: Pick<Session, 'kind' | 'workoutType'>): string {
+export function getSessionTitle({ kind, workoutType, plannedMinutes }: Session): string {
   if (kind === 'recovery') return 'Recovery day';
   if (kind === 'other' || workoutType === null) return KIND_LABELS[kind];
   if (workoutType === 'intervals' || workoutType === 'opener')
     return `${KIND_LABELS[kind]} ${workoutType}`;
-  return `${WORKOUT_LABELS[workoutType]} ${SESSION_NOUNS[kind]}`;
+  const isShortened =
+    workoutType === 'long' && (plannedMinutes ?? MIN_LONG_MINUTES) < MIN_LONG_MINUTES;
+  return `${isShortened ? 'Endurance' : WORKOUT_LABELS[workoutType]} ${SESSION_NOUNS[kind]}`;
 }

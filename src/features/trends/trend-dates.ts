@@ -8,17 +8,15 @@ export interface TrendProps {
   dates: readonly LocalDate[];
 }
 
-const LABEL_INTERVAL_DAYS = 7;
+const LABEL_POSITIONS = [1, 0, 1 / 3, 2 / 3];
 
-/** Labels the last date first, then every seventh date before it. */
+/** Labels the last date, the first, and two evenly spaced between them, in order of priority. */
 export function listDateLabels(dates: readonly LocalDate[], today: LocalDate): AxisLabel[] {
-  return dates
-    .flatMap((date, index) =>
-      (dates.length - 1 - index) % LABEL_INTERVAL_DAYS === 0 || index === 0
-        ? { index, text: date === today ? 'Today' : formatDate(date, 'dayMonth') }
-        : [],
-    )
-    .reverse();
+  return LABEL_POSITIONS.map((position) => {
+    const index = Math.round(position * (dates.length - 1));
+    const date = dates[index] ?? today;
+    return { index, text: date === today ? 'Today' : formatDate(date, 'dayMonth') };
+  });
 }
 
 /** Returns the item of each date, or undefined where it has none. */

@@ -36,6 +36,7 @@ function useScrubGesture(onScrub: ChartFrameProps['onScrub']): ReturnType<typeof
   // A vertical drag fails the pan, which leaves it to the surrounding scroll view.
   return Gesture.Race(
     Gesture.Pan()
+      .withTestId('chart-scrub')
       .runOnJS(true)
       .activeOffsetX([-4, 4])
       .failOffsetY([-10, 10])

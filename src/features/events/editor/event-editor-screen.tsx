@@ -93,10 +93,7 @@ export const EventEditorScreen = observer(function EventEditorScreen(): ReactNod
     const createdId = await events.createEvent(draft, isActive);
     triggerHaptic('success');
     showToast({ message: 'Your plan is ready' });
-    closeEditor(() => {
-      goToEvents();
-      router.push(`/event/${createdId}`);
-    });
+    closeEditor(() => router.replace(`/event/${createdId}`));
   }
 
   async function saveEvent(draft: EventDraft): Promise<void> {
