@@ -199,7 +199,7 @@ test('check 8, freshness: ten completed days draw the line with the band of toda
   const expectedPoints =
     ((500 - model.event.baselineDailyLoad) * ((6 / 7) ** 10 - (41 / 42) ** 10)) / 5;
   const expectedText = `−${-Math.round(expectedPoints)}, Strained`;
-  expect(screen.getByLabelText(`Freshness this morning ${expectedText}`)).toBeOnTheScreen();
+  expect(screen.getByLabelText(`Freshness ${expectedText}, This morning`)).toBeOnTheScreen();
   expect(
     screen.getByRole('img', {
       name: new RegExp(`^Freshness over 6 weeks, ending at ${expectedText}`),

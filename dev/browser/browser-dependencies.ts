@@ -37,7 +37,8 @@ export function createBrowserDependencies(parameters: URLSearchParams): Dependen
   };
   const scenarioName = parameters.get('scenario');
   if (scenarioName === null) return dependencies;
-  const openMemoryDatabase = () => openDatabaseAsync(':memory:', { useNewConnection: true });
+  const openMemoryDatabase: Dependencies['openDatabase'] = () =>
+    openDatabaseAsync(':memory:', { useNewConnection: true });
   return {
     ...dependencies,
     ...createScenarioOpener(scenarioName, openMemoryDatabase, dependencies),

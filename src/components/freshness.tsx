@@ -33,6 +33,7 @@ export function describeFreshness(freshness: number): string {
 interface FreshnessFigureProps {
   label: string;
   value: number | null;
+  caption?: string;
   /** Hides the band, for a value that unlogged sessions make unreliable. */
   isUnlabelled?: boolean;
 }
@@ -40,6 +41,7 @@ interface FreshnessFigureProps {
 export function FreshnessFigure({
   label,
   value,
+  caption,
   isUnlabelled = false,
 }: FreshnessFigureProps): ReactNode {
   const band = value === null || isUnlabelled ? null : BANDS[getFreshnessBand(value)];
@@ -48,7 +50,7 @@ export function FreshnessFigure({
     <Column
       accessible
       role="group"
-      aria-label={`${label} ${valueText}${band ? `, ${band.label}` : ''}`}
+      aria-label={[`${label} ${valueText}`, band?.label, caption].filter(Boolean).join(', ')}
       style={{ flexShrink: 1 }}
     >
       <Text variant="label">{label}</Text>
@@ -56,6 +58,7 @@ export function FreshnessFigure({
         <Text variant="title">{valueText}</Text>
         {band && <Tag label={band.label} tone={band.tone} />}
       </Row>
+      {caption !== undefined && <Text variant="caption">{caption}</Text>}
     </Column>
   );
 }

@@ -14,17 +14,22 @@ export function describeReadiness(readiness: number): (typeof LEVELS)[ReadinessL
   return LEVELS[getReadinessLevel(readiness)];
 }
 
+interface ReadinessRingProps {
+  readiness: number | null;
+  /** For a score that should not encourage training: an old one, or an ill athlete's. */
+  isMuted?: boolean;
+  isLarge?: boolean;
+}
+
 export function ReadinessRing({
   readiness,
+  isMuted = false,
   isLarge,
-}: {
-  readiness: number | null;
-  isLarge?: boolean;
-}): ReactNode {
+}: ReadinessRingProps): ReactNode {
   return (
     <ScoreRing
       score={readiness}
-      color={describeReadiness(readiness ?? 0).color}
+      color={isMuted ? 'outline' : describeReadiness(readiness ?? 0).color}
       isLarge={isLarge}
     />
   );

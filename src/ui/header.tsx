@@ -17,7 +17,12 @@ export function Header({ title, leading, trailing }: HeaderProps): ReactNode {
   return (
     <Row style={{ paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm }}>
       {!isRoot && <Row style={SIDE_STYLE}>{leading}</Row>}
-      <Text variant={isRoot ? 'title' : 'heading'} role="heading" numberOfLines={1}>
+      <Text
+        variant={isRoot ? 'title' : 'heading'}
+        role="heading"
+        align={isRoot ? undefined : 'center'}
+        numberOfLines={2}
+      >
         {title}
       </Text>
       <Row style={[SIDE_STYLE, { justifyContent: 'flex-end' }, isRoot && { flexBasis: 'auto' }]}>

@@ -20,6 +20,7 @@ interface ToastContent {
 const DURATION_MS = { brief: 2500, extended: 7000 };
 /** Clears the tab bar and a form's footer. */
 const BOTTOM_CLEARANCE = 76;
+const HEADER_CLEARANCE = 64;
 
 let currentToastId: string | number | undefined;
 
@@ -78,11 +79,11 @@ export function showToast(content: ToastContent): void {
 }
 
 export function ToastHost(): ReactNode {
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   return (
     <>
       <Toaster position="bottom-center" offset={bottom + BOTTOM_CLEARANCE} />
-      <Toaster id="errors" position="top-center" />
+      <Toaster id="errors" position="top-center" offset={top + HEADER_CLEARANCE} />
     </>
   );
 }

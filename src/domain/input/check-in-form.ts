@@ -36,7 +36,7 @@ export type CheckInFormValues = z.input<typeof formSchema>;
 export function createCheckInSchema(today: LocalDate): z.ZodType<CheckInDraft, CheckInFormValues> {
   return formSchema.refine(({ date }) => date <= today, {
     path: ['date'],
-    message: 'Choose today or an earlier date',
+    error: 'Choose today or an earlier date',
   });
 }
 

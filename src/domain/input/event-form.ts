@@ -72,21 +72,23 @@ const baselineSchema = z.object({
   blockedWeekdays: z.array(weekdaySchema),
 });
 
-function createPlanObjectSchema({ today, storedDate }: EventFormContext) {
+const planObject = z.object({
+  eventDate: dateSchema,
+  raceType: z.enum(RACE_TYPES),
+  baselines: z.array(baselineSchema).min(1, 'Choose at least one sport'),
+  taperDays: createNumberSchema(NUMBER_FIELDS.taperDays),
+  reductionPct: createNumberSchema(NUMBER_FIELDS.reductionPct),
+  buildWeeks: createNumberSchema(NUMBER_FIELDS.buildWeeks),
+  shouldIncludeBaseDays: z.boolean().nullable(),
+  taperShape: z.enum(TAPER_SHAPES),
+  recoveryWeekday: weekdaySchema,
+});
+
+function createEventDateSchema({ today, storedDate }: EventFormContext): z.ZodString {
   const { startDate, endDate } = getEventDateRange(today);
-  return z.object({
-    eventDate: dateSchema
-      .refine((date) => date >= startDate || date === storedDate, 'Choose today or a later date')
-      .refine((date) => date <= endDate || date === storedDate, 'Choose a date within 2 years'),
-    raceType: z.enum(RACE_TYPES),
-    baselines: z.array(baselineSchema).min(1, 'Choose at least one sport'),
-    taperDays: createNumberSchema(NUMBER_FIELDS.taperDays),
-    reductionPct: createNumberSchema(NUMBER_FIELDS.reductionPct),
-    buildWeeks: createNumberSchema(NUMBER_FIELDS.buildWeeks),
-    shouldIncludeBaseDays: z.boolean().nullable(),
-    taperShape: z.enum(TAPER_SHAPES),
-    recoveryWeekday: weekdaySchema,
-  });
+  return dateSchema
+    .refine((date) => date >= startDate || date === storedDate, 'Choose today or a later date')
+    .refine((date) => date <= endDate || date === storedDate, 'Choose a date within 2 years');
 }
 
 export interface EventSchemas {
@@ -97,7 +99,7 @@ export interface EventSchemas {
 
 /** A conflict between weekday choices is reported on `recoveryWeekday`. */
 export function createEventSchemas(context: EventFormContext): EventSchemas {
-  const planObject = createPlanObjectSchema(context);
+  const datedPlanObject = planObject.extend({ eventDate: createEventDateSchema(context) });
 
   function resolvePlan<Values extends z.output<typeof planObject>>(
     values: Values,
@@ -117,7 +119,7 @@ export function createEventSchemas(context: EventFormContext): EventSchemas {
     return fields;
   }
 
-  const eventObject = planObject.extend({
+  const eventObject = datedPlanObject.extend({
     name: nameSchema,
     location: optionalShortTextSchema,
     format: optionalShortTextSchema,
@@ -127,7 +129,7 @@ export function createEventSchemas(context: EventFormContext): EventSchemas {
       .refine(Boolean, 'Confirm your usual training, as the whole plan is built on it'),
   });
   return {
-    plan: planObject.transform(resolvePlan),
+    plan: datedPlanObject.transform(resolvePlan),
     event: eventObject.transform(({ isBaselineConfirmed, ...values }, refinement) =>
       resolvePlan(values, refinement),
     ),

@@ -117,11 +117,10 @@ export function stepField(field: NumberField, value: number, direction: 1 | -1):
 }
 
 export function createNumberSchema(field: NumberField): z.ZodType<number, string> {
-  return z.string().transform((text, context) => {
-    const value = readField(field, text);
-    if (value === null) context.addIssue(field.errorMessage);
-    return value ?? z.NEVER;
-  });
+  return z
+    .string()
+    .transform((text) => readField(field, text))
+    .pipe(z.number(field.errorMessage));
 }
 
 /** Reads empty text as null. */

@@ -12,4 +12,4 @@ export const nameSchema = shortText.refine(isNotBlank, 'Give the event a name');
 export const noteTextSchema = longText.refine(isNotBlank, 'Write a few words');
 export const optionalShortTextSchema = shortText.transform(convertBlankToNull);
 export const optionalLongTextSchema = longText.transform(convertBlankToNull);
-export const dateSchema = z.string().refine(isLocalDate, { message: 'Choose a date', abort: true });
+export const dateSchema = z.string().refine(isLocalDate, { error: 'Choose a date', abort: true });

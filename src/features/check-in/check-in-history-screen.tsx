@@ -43,12 +43,12 @@ function CheckInCard({ checkIn, today }: { checkIn: CheckIn; today: LocalDate })
       style={{ padding: SPACING.md, marginTop: SPACING.sm }}
     >
       <Row gap="md">
-        <ReadinessRing readiness={readiness} />
+        <ReadinessRing readiness={readiness} isMuted={checkIn.isIll} />
         <Column isFlexible>
           <Text variant="bodyStrong">{dateText}</Text>
           <Text variant="caption">{details}</Text>
         </Column>
-        {checkIn.isIll && <Tag label="Ill" tone="warning" />}
+        {checkIn.isIll && <Tag label="Unwell" tone="warning" />}
       </Row>
     </PressableCard>
   );

@@ -51,7 +51,6 @@ export function ReadinessSummary({ priorCheckIns }: ReadinessProps): ReactNode {
   const { values, computed, shown } = useLiveReadiness(priorCheckIns);
   const isCompact = useIsCompact();
   const isOverridden = values.readinessOverride !== null;
-  const Container = isCompact ? Column : Row;
 
   function toggleOverride(): void {
     setValue('readinessOverride', isOverridden ? null : NUMBER_FIELDS.readiness.format(computed), {
@@ -62,15 +61,15 @@ export function ReadinessSummary({ priorCheckIns }: ReadinessProps): ReactNode {
 
   return (
     <Card>
-      <Container gap="lg">
-        <ReadinessRing readiness={shown} isLarge />
-        <Column isFlexible={!isCompact} style={{ marginBottom: -SPACING.md }}>
+      <Row gap="lg">
+        <ReadinessRing readiness={shown} isMuted={values.isIll} isLarge={!isCompact} />
+        <Column isFlexible style={{ marginBottom: -SPACING.md }}>
           <Text variant="label">Readiness</Text>
           <Text variant="heading">
             {values.isIll ? 'Rest while you’re ill' : describeReadiness(shown).headline}
           </Text>
           {/* The reserved height keeps the questions from moving under the finger. */}
-          <Text variant="caption" style={{ minHeight: 54 }}>
+          <Text variant="caption" style={{ minHeight: 54, marginBottom: -SPACING.md }}>
             {isOverridden
               ? `Your own score. From your answers it would be ${computed}.`
               : describeReadinessFactors(explainReadiness(readAnswers(values), priorCheckIns))}
@@ -80,7 +79,7 @@ export function ReadinessSummary({ priorCheckIns }: ReadinessProps): ReactNode {
             onPress={toggleOverride}
           />
         </Column>
-      </Container>
+      </Row>
       {isOverridden && (
         <FormStepper name="readinessOverride" label="My score" field={NUMBER_FIELDS.readiness} />
       )}

@@ -17,7 +17,7 @@ export const ScaleField = memo(function ScaleField({ name }: { name: ScaleName }
   return (
     <Field label={label} hint={meanings[field.value - 1]}>
       <Chips
-        isFilling
+        columnCount={5}
         label={label}
         options={options}
         selection={field.value}

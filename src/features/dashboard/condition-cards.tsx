@@ -21,8 +21,8 @@ const ReadinessCard = observer(function ReadinessCard(): ReactNode {
   const checkIn = checkIns.findLatest(clock.today);
   const readiness = checkIn ? getReadiness(checkIn) : null;
   const isCurrent = checkIn?.date === clock.today;
-  const dateText = checkIn ? formatRelativeDate(checkIn.date, clock.today) : 'No score yet';
-  const word = checkIn?.isIll ? 'Ill' : describeReadiness(readiness ?? 0).word;
+  const dateText = checkIn ? formatRelativeDate(checkIn.date, clock.today, 'dayMonth') : 'No score';
+  const word = checkIn?.isIll ? 'Unwell' : describeReadiness(readiness ?? 0).word;
   return (
     <PressableCard
       label={`Readiness, ${readiness === null ? '' : `${readiness}, ${word}, `}${dateText}. ${isCurrent ? 'Edit check-in' : 'Check in'}`}
@@ -31,7 +31,7 @@ const ReadinessCard = observer(function ReadinessCard(): ReactNode {
     >
       <Text variant="label">Readiness</Text>
       <Row gap="md" style={{ flexGrow: 1 }}>
-        <ReadinessRing readiness={readiness} />
+        <ReadinessRing readiness={readiness} isMuted={!isCurrent || checkIn.isIll} />
         <Column isFlexible>
           <Text variant="bodyStrong" color={isCurrent ? 'textPrimary' : 'accent'}>
             {isCurrent ? word : 'Check in'}

@@ -11,6 +11,7 @@ import { Button } from '../../ui/button';
 import { InverseCard } from '../../ui/card';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/theme/metrics';
 import { RaceDayCard } from './race-day-card';
 
 function describePhase({ event, phase, today }: EventModel): string {
@@ -19,7 +20,7 @@ function describePhase({ event, phase, today }: EventModel): string {
       return `Plan starts ${formatDate(event.planStartDate, 'dayMonth')}`;
     case 'base':
     case 'build':
-      return `${phase === 'base' ? 'Base' : 'Build'} · taper ${formatDate(getTaperRange(event).startDate, 'dayMonth')}`;
+      return `${phase === 'base' ? 'Base' : 'Build'} · taper starts ${formatDate(getTaperRange(event).startDate, 'dayMonth')}`;
     case 'taper':
       return `Taper · day ${getTaperDayNumber(event, today)} of ${event.taperDays}`;
     case 'race':
@@ -46,11 +47,11 @@ export const CountdownCard = observer(function CountdownCard({
   if (model.phase === 'race') return <RaceDayCard>{logPrompt}</RaceDayCard>;
   return (
     <InverseCard>
+      <Text variant="label" style={{ marginBottom: -SPACING.md }}>
+        {describePhase(model)}
+      </Text>
       <Row isSpread isWrapping align="flex-end">
-        <Column style={{ flexShrink: 1 }}>
-          <Text variant="label">{describePhase(model)}</Text>
-          <Countdown eventDate={event.eventDate} today={today} />
-        </Column>
+        <Countdown eventDate={event.eventDate} today={today} />
         {raceFreshness !== null && (
           <Column style={{ paddingBottom: 4, flexShrink: 1 }}>
             <FreshnessFigure

@@ -9,12 +9,14 @@ import { useEventModel } from '../../stores/store-context';
 import { InverseCard } from '../../ui/card';
 import { Column, Divider, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
+import { useIsCompact } from '../../ui/theme/use-is-compact';
 
 export const RaceDayCard = observer(function RaceDayCard({
   children,
 }: PropsWithChildren): ReactNode {
   const model = useEventModel();
   const { event, raceFreshness } = model;
+  const isCompact = useIsCompact();
   const { completedMinutes } = model.computeTotals({
     startDate: event.planStartDate,
     endDate: event.eventDate,
@@ -43,7 +45,7 @@ export const RaceDayCard = observer(function RaceDayCard({
       </Column>
       <VolumeBars days={model.dailyVolumes} height={104} isInteractive />
       <Divider />
-      <Row isSpread isWrapping align="flex-start" gap="md">
+      <Row isWrapping align="flex-start" gap="lg" isSpread={!isCompact}>
         {raceFreshness !== null && <FreshnessFigure label="This morning" value={raceFreshness} />}
         {sessionCount > 0 &&
           tallies.map(({ label, value }) => (

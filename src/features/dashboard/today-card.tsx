@@ -37,9 +37,9 @@ export const TodayCard = observer(function TodayCard(): ReactNode {
       title={`Today · ${formatDate(today)}`}
       accessory={isAllDone && <Tag label="All done" tone="success" />}
     >
-      <DaySessions date={today} hasOutlines />
+      {(phase !== 'before' || sessions.length > 0) && <DaySessions date={today} hasOutlines />}
       {description !== null && (
-        <Text variant="caption" style={{ paddingTop: SPACING.xs, paddingBottom: SPACING.md }}>
+        <Text color="textSecondary" style={{ paddingTop: SPACING.sm, paddingBottom: SPACING.md }}>
           {description}
         </Text>
       )}

@@ -72,6 +72,7 @@ export function NoteEditorScreen(): ReactNode {
             hint={tag.value === 'injury' ? 'Your advice will be to rest' : 'Optional'}
           >
             <Chips
+              columnCount={3}
               label="Tag"
               options={TAG_OPTIONS}
               selection={tag.value}

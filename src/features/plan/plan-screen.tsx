@@ -13,8 +13,10 @@ import {
 import { getWeekRange } from '../../domain/dates/week';
 import { useEventModel, useStores } from '../../stores/store-context';
 import { Button, IconButton } from '../../ui/button';
+import { Column } from '../../ui/layout';
 import { Screen, useContentPadding } from '../../ui/screen';
 import { SwipePager } from '../../ui/swipe-pager';
+import { MIN_TARGET_SIZE, SPACING } from '../../ui/theme/metrics';
 import { useIsCompact } from '../../ui/theme/use-is-compact';
 import { AdjustSheet } from './adjust-sheet';
 import { DayRow } from './day-row';
@@ -65,16 +67,21 @@ export const PlanScreen = observer(function PlanScreen(): ReactNode {
           data={listDates(week)}
           renderItem={renderDay}
           maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={padding}
-          ListHeaderComponent={
-            <WeekSummary
-              week={week}
-              {...paging}
-              onJumpToToday={isInRange(today, week) ? undefined : () => setSelectedDate(today)}
-            />
-          }
+          contentContainerStyle={{ ...padding, paddingBottom: MIN_TARGET_SIZE + SPACING.xl }}
+          ListHeaderComponent={<WeekSummary week={week} {...paging} />}
         />
       </SwipePager>
+      {!isInRange(today, week) && (
+        <Column style={{ position: 'absolute', bottom: SPACING.md, alignSelf: 'center' }}>
+          <Button
+            isSmall
+            label="Jump to today"
+            icon="today"
+            variant="strong"
+            onPress={() => setSelectedDate(today)}
+          />
+        </Column>
+      )}
       {isAdjusting && <AdjustSheet week={week} onClosed={() => setIsAdjusting(false)} />}
     </Screen>
   );

@@ -48,6 +48,7 @@ function DayChoice({ session, isCompleted, onSelect }: DayChoiceProps): ReactNod
     <Chips
       label="Day"
       ground="background"
+      columnCount={3}
       options={dates.map((date) => ({ value: date, label: formatRelativeDate(date, today) }))}
       selection={session.date}
       onPress={(date) => closeSheet(() => onSelect(date))}

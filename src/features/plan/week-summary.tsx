@@ -4,7 +4,7 @@ import type { DateRange } from '../../domain/dates/local-date';
 import { formatDateRange } from '../../domain/text/format-date';
 import { formatDuration, formatInteger, formatPercent } from '../../domain/text/format-quantity';
 import { useEventModel } from '../../stores/store-context';
-import { Button, IconButton } from '../../ui/button';
+import { IconButton } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Column, Divider, Row } from '../../ui/layout';
 import { Stat } from '../../ui/stat';
@@ -17,8 +17,6 @@ interface WeekSummaryProps {
   hasPrevious: boolean;
   hasNext: boolean;
   onTurn: (direction: 1 | -1) => void;
-  /** Omitted while the week holds today. */
-  onJumpToToday?: () => void;
 }
 
 export const WeekSummary = observer(function WeekSummary({
@@ -26,7 +24,6 @@ export const WeekSummary = observer(function WeekSummary({
   hasPrevious,
   hasNext,
   onTurn,
-  onJumpToToday,
 }: WeekSummaryProps): ReactNode {
   const model = useEventModel();
   const totals = model.computeTotals(week);
@@ -82,15 +79,6 @@ export const WeekSummary = observer(function WeekSummary({
             }
           />
         </Row>
-        {onJumpToToday && (
-          <Button
-            isSmall
-            label="Jump to today"
-            icon="today"
-            variant="subtle"
-            onPress={onJumpToToday}
-          />
-        )}
       </Card>
     </Column>
   );

@@ -14,18 +14,11 @@ import { Text } from '../../ui/text';
 import { ComparisonChart, MAX_COMPARED_COUNT } from './comparison-chart';
 import { RATING_LABELS } from './taper-outcome';
 
-function describeTaper({
-  eventDate,
-  taperDays,
-  reductionPct,
-  raceRating,
-  resultText,
-}: RaceEvent): string {
+function describeTaper({ eventDate, taperDays, reductionPct, raceRating }: RaceEvent): string {
   return [
     formatDate(eventDate, 'monthYear'),
     `${taperDays} days, ${reductionPct}% less`,
     raceRating && RATING_LABELS[raceRating],
-    resultText,
   ]
     .filter(Boolean)
     .join(' · ');

@@ -58,6 +58,7 @@ function ReviewForm({ event }: { event: RaceEvent }): ReactNode {
           />
           <Field label="How did your legs feel?">
             <Chips
+              columnCount={3}
               label="How your legs felt"
               options={RATING_OPTIONS}
               selection={rating.value}

@@ -18,7 +18,8 @@ interface Metric {
   color: ColorName;
   explanation: string;
   dataPointNames: [string, string];
-  includedValues: number[];
+  /** Keeps ordinary variation from filling the chart. */
+  getIncludedValues: (mean: number) => number[];
   getValue: (checkIn: CheckIn) => number | null;
 }
 
@@ -29,7 +30,7 @@ const READINESS: Metric = {
   explanation:
     'How you said you felt, from 0 to 100. One low day means little; several in a row mean ease off. Gaps are days without a check-in.',
   dataPointNames: ['check-in', 'check-ins'],
-  includedValues: [40, 100],
+  getIncludedValues: () => [40, 100],
   getValue: getReadiness,
 };
 
@@ -40,7 +41,7 @@ const RESTING_HR: Metric = {
   explanation:
     'Your pulse on waking. Several days above your usual can be an early sign of illness or too much training.',
   dataPointNames: ['reading', 'readings'],
-  includedValues: [],
+  getIncludedValues: (mean) => [mean - 8, mean + 8],
   getValue: ({ restingHr }) => restingHr,
 };
 
@@ -55,6 +56,7 @@ const CheckInTrend = observer(function CheckInTrend({
     return checkIn ? metric.getValue(checkIn) : null;
   });
   const readings = values.filter((value) => value !== null);
+  const mean = computeMean(readings) ?? 0;
   const shownIndex = selectedIndex ?? values.findLastIndex((value) => value !== null);
   const shownValue = values[shownIndex] ?? null;
   const shownDate = dates[shownIndex];
@@ -77,11 +79,11 @@ const CheckInTrend = observer(function CheckInTrend({
       }
     >
       <LineChart
-        summary={`${metric.label} over ${dates.length / 7} weeks: from ${Math.min(...readings)} to ${Math.max(...readings)}, average ${formatInteger(computeMean(readings) ?? 0)}.`}
+        summary={`${metric.label} over ${dates.length / 7} weeks: from ${Math.min(...readings)} to ${Math.max(...readings)}, average ${formatInteger(mean)}.`}
         height={130}
         pointCount={dates.length}
         series={[{ values, color: metric.color, style: 'dotted' }]}
-        includedValues={metric.includedValues}
+        includedValues={metric.getIncludedValues(mean)}
         xLabels={listDateLabels(dates, clock.today)}
         formatTick={formatInteger}
         selectedIndex={selectedIndex}

@@ -10,7 +10,7 @@ import { formatDate } from '../../domain/text/format-date';
 import { useEventModel, useStores } from '../../stores/store-context';
 import { LineChart } from '../../ui/charts/line-chart';
 
-import { TrendCard } from './trend-card';
+import { MIN_DATA_POINTS, TrendCard } from './trend-card';
 import { alignByDate, describeTrainingData, listDateLabels, type TrendProps } from './trend-dates';
 
 const EXPLANATION =
@@ -34,26 +34,32 @@ export const FreshnessTrend = observer(function FreshnessTrend({ dates }: TrendP
   const shownDate = addDays(model.trendEndDate, shownIndex - lastIndex);
   const currentValue = values[lastIndex] ?? 0;
   const raceValue = forecastPoints.length > 1 ? forecastPoints.at(-1)?.freshness : undefined;
+  const trainingData = describeTrainingData(dates, log);
   const notes = [
     EXPLANATION,
-    raceValue !== undefined && FORECAST_NOTE,
+    raceValue !== undefined && trainingData.dataPointCount >= MIN_DATA_POINTS && FORECAST_NOTE,
     !isFreshnessReliable && UNLOGGED_NOTE,
     model.isFitnessMostlyEstimated && BASELINE_NOTE,
   ];
 
   return (
     <TrendCard
-      {...describeTrainingData(dates, log)}
+      {...trainingData}
       explanation={notes.filter(Boolean).join(' ')}
       figures={
         <>
           <FreshnessFigure
-            label={`Freshness ${shownDate === today ? 'this morning' : formatDate(shownDate, 'dayMonth')}`}
+            label="Freshness"
+            caption={shownDate === today ? 'This morning' : formatDate(shownDate)}
             value={values[shownIndex] ?? null}
             isUnlabelled={!isFreshnessReliable}
           />
           {raceValue !== undefined && (
-            <FreshnessFigure label="Race-day estimate" value={raceValue} />
+            <FreshnessFigure
+              label="Race-day estimate"
+              caption={formatDate(model.event.eventDate)}
+              value={raceValue}
+            />
           )}
         </>
       }

@@ -1,4 +1,4 @@
-import { useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { View, type LayoutChangeEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg from 'react-native-svg';
@@ -20,17 +20,24 @@ interface ChartFrameProps extends PropsWithChildren {
 }
 
 function useScrubGesture(onScrub: ChartFrameProps['onScrub']): ReturnType<typeof Gesture.Race> {
-  const timerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
-  useEffect(() => () => clearTimeout(timerRef.current), []);
+  // A new object for each release, so that a second tap restarts the timeout.
+  const [release, setRelease] = useState<{ x: number } | null>(null);
+  const clearSelection = useEffectEvent(() => onScrub?.(null));
+
+  useEffect(() => {
+    if (!release) return;
+    const timer = setTimeout(clearSelection, SELECTION_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [release]);
 
   function selectPosition({ x }: { x: number }): void {
-    clearTimeout(timerRef.current);
+    setRelease(null);
     onScrub?.(x);
   }
 
-  function releasePosition(event: { x: number }): void {
-    selectPosition(event);
-    timerRef.current = setTimeout(() => onScrub?.(null), SELECTION_TIMEOUT_MS);
+  function releasePosition({ x }: { x: number }): void {
+    setRelease({ x });
+    onScrub?.(x);
   }
 
   // A vertical drag fails the pan, which leaves it to the surrounding scroll view.

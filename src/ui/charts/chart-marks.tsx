@@ -34,8 +34,7 @@ export function ChartLabel({ x, y, anchor, color, children }: ChartLabelProps): 
   const { colors } = usePalette();
   return (
     <SvgText
-      x={x}
-      y={y}
+      transform={`translate(${x} ${y})`}
       textAnchor={anchor}
       fontFamily={FONT_FAMILIES.semibold}
       fontSize={11}

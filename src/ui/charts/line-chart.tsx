@@ -96,8 +96,7 @@ export function LineChart(props: LineChartProps): ReactNode {
       {bands?.map(({ from, to, label, tone }) => (
         <Fragment key={label}>
           <Rect
-            x={AXIS_WIDTH}
-            y={toY(to)}
+            transform={`translate(${AXIS_WIDTH} ${toY(to)})`}
             width={width - AXIS_WIDTH}
             height={toY(from) - toY(to)}
             fill={tones[tone].fill}

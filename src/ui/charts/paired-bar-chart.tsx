@@ -23,6 +23,7 @@ interface PairedBarChartProps {
 
 const HEIGHT = 132;
 const MAX_BAR_WIDTH = 28;
+const LABEL_WIDTH = 56;
 
 export function PairedBarChart({
   pairs,
@@ -35,6 +36,7 @@ export function PairedBarChart({
   const bottomY = HEIGHT - AXIS_HEIGHT;
   const slotWidth = width / pairs.length;
   const barWidth = Math.min(MAX_BAR_WIDTH, slotWidth * 0.33);
+  const labelStride = Math.ceil(LABEL_WIDTH / slotWidth);
   const toX = (index: number): number => (index + 0.5) * slotWidth;
   const toHeight = scaleLinear(
     [0, Math.max(1, ...pairs.flatMap(({ target, actual }) => [target, actual]))],
@@ -61,16 +63,14 @@ export function PairedBarChart({
           <Fragment key={index}>
             <Rect
               {...bar}
-              x={toX(index) - barWidth - 1.5}
-              y={bottomY - toHeight(target)}
+              transform={`translate(${toX(index) - barWidth - 1.5} ${bottomY - toHeight(target)})`}
               height={toHeight(target)}
               fill={colors.control}
               stroke={colors.outline}
             />
             <Rect
               {...bar}
-              x={toX(index) + 1.5}
-              y={bottomY - toHeight(actual)}
+              transform={`translate(${toX(index) + 1.5} ${bottomY - toHeight(actual)})`}
               height={toHeight(actual)}
               fill={colors.accent}
             />
@@ -78,7 +78,10 @@ export function PairedBarChart({
         );
       })}
       <HorizontalAxis
-        labels={pairs.map(({ label }, index) => ({ index, text: label })).reverse()}
+        labels={pairs
+          .map(({ label }, index) => ({ index, text: label }))
+          .reverse()
+          .filter((_, position) => position % labelStride === 0)}
         toX={toX}
         width={width}
         y={HEIGHT - 4}

@@ -6,6 +6,7 @@ import { Row } from '../layout';
 import { Text } from '../text';
 import { MIN_TARGET_SIZE, RADIUS, SPACING } from '../theme/metrics';
 import { usePalette } from '../theme/palette-context';
+import { useIsCompact } from '../theme/use-is-compact';
 import { Touchable } from '../touchable';
 
 export interface ChipOption<Value> {
@@ -23,12 +24,30 @@ interface ChipsProps<Value> {
   onPress: (value: Value) => void;
   /** The surface that the chips sit on. */
   ground?: 'card' | 'background';
-  /** Gives the chips equal widths that fill the row. */
-  isFilling?: boolean;
+  /** Lays the chips out as equal tiles. Words fall back to wrapping pills when space is short. */
+  columnCount?: number;
 }
 
-const PILL_STYLE: ViewStyle = { paddingHorizontal: SPACING.lg, borderRadius: MIN_TARGET_SIZE / 2 };
-const FILLING_STYLE: ViewStyle = { flex: 1, minWidth: 0, borderRadius: RADIUS.control };
+const PILL_STYLE: ViewStyle = {
+  flexDirection: 'row',
+  gap: 6,
+  maxWidth: '100%',
+  paddingHorizontal: SPACING.lg,
+  borderRadius: MIN_TARGET_SIZE / 2,
+};
+
+function getTileStyle(columnCount: number): ViewStyle {
+  // The basis is too wide for one more tile to fit, and growing takes up the remainder.
+  const flexBasis = `${100 / (columnCount + 1) + 0.5}%` as const;
+  return {
+    flexBasis,
+    flexGrow: 1,
+    minWidth: 0,
+    gap: 2,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.control,
+  };
+}
 
 export function Chips<Value>({
   label,
@@ -36,17 +55,22 @@ export function Chips<Value>({
   selection,
   onPress,
   ground = 'card',
-  isFilling = false,
+  columnCount,
 }: ChipsProps<Value>): ReactNode {
   const { colors } = usePalette();
+  const isCompact = useIsCompact();
+  const hasWords = options.some((option) => option.label.length > 1);
+  const isTiled = columnCount !== undefined && !(isCompact && hasWords);
+  const shapeStyle = isTiled ? getTileStyle(columnCount) : PILL_STYLE;
   const isMultiple = Array.isArray(selection);
   const restingColor = ground === 'card' ? colors.control : colors.surface;
   return (
     <Row
       role={isMultiple ? 'group' : 'radiogroup'}
       aria-label={label}
-      isWrapping={!isFilling}
-      style={{ gap: 6 }}
+      isWrapping
+      align="stretch"
+      style={{ gap: isTiled && columnCount > 5 ? 2 : 6 }}
     >
       {options.map((option) => {
         const isSelected = isMultiple
@@ -61,19 +85,14 @@ export function Chips<Value>({
             aria-checked={isSelected}
             haptic="selection"
             onPress={() => onPress(option.value)}
-            style={[
-              isFilling ? FILLING_STYLE : PILL_STYLE,
-              {
-                flexDirection: 'row',
-                alignItems: 'center',
-                gap: 6,
-                maxWidth: '100%',
-                backgroundColor: isSelected ? colors.textPrimary : restingColor,
-              },
-            ]}
+            style={{
+              ...shapeStyle,
+              alignItems: 'center',
+              backgroundColor: isSelected ? colors.textPrimary : restingColor,
+            }}
           >
-            {option.icon && <Icon name={option.icon} color={color} size={18} />}
-            <Text variant="bodyStrong" color={color}>
+            {option.icon && <Icon name={option.icon} color={color} size={isTiled ? 22 : 18} />}
+            <Text variant={isTiled && hasWords ? 'captionStrong' : 'bodyStrong'} color={color}>
               {option.label}
             </Text>
           </Touchable>

@@ -3,6 +3,7 @@ import { Row } from '../layout';
 import { Text } from '../text';
 import { RADIUS, SPACING } from '../theme/metrics';
 import { usePalette } from '../theme/palette-context';
+import { useIsCompact } from '../theme/use-is-compact';
 import { Touchable } from '../touchable';
 
 interface SegmentedControlProps<Value> {
@@ -21,6 +22,7 @@ export function SegmentedControl<Value>({
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
   const { colors } = usePalette();
+  const isCompact = useIsCompact();
   return (
     <Row
       role="radiogroup"
@@ -41,6 +43,7 @@ export function SegmentedControl<Value>({
             onPress={() => onChange(option.value)}
             style={{
               flexGrow: 1,
+              flexBasis: isCompact ? 'auto' : 0,
               maxWidth: '100%',
               paddingHorizontal: SPACING.sm,
               borderRadius: RADIUS.control + TRACK_INSET,

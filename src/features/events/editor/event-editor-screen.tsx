@@ -24,6 +24,7 @@ import { BasicsCard } from './basics-card';
 import { DetailsCard } from './details-card';
 import { PlanSections } from './plan-sections';
 import { askRegenerationMode, askWhetherToActivate } from './save-prompts';
+import { ConflictMessage } from './shape-card';
 
 interface RouteParams extends Record<string, string | undefined> {
   eventId?: string;
@@ -40,7 +41,7 @@ const FIELD_LABELS = {
   taperDays: 'the taper',
   reductionPct: 'the taper',
   buildWeeks: 'the taper',
-  recoveryWeekday: 'your training days',
+
   location: 'the details',
   format: 'the details',
   notes: 'the details',
@@ -129,11 +130,14 @@ export const EventEditorScreen = observer(function EventEditorScreen(): ReactNod
           />
         }
         footer={
-          <SubmitFooter<EventFormValues>
-            label={isRestart ? 'Restart from today' : event ? 'Save changes' : 'Create plan'}
-            fieldLabels={FIELD_LABELS}
-            onPress={() => runWrite(form.handleSubmit(saveEvent))}
-          />
+          <>
+            <ConflictMessage schema={schemas.plan} />
+            <SubmitFooter<EventFormValues>
+              label={isRestart ? 'Restart from today' : event ? 'Save changes' : 'Create plan'}
+              fieldLabels={FIELD_LABELS}
+              onPress={() => runWrite(form.handleSubmit(saveEvent))}
+            />
+          </>
         }
       >
         <BasicsCard today={today} />

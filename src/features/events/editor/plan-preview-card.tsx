@@ -29,7 +29,7 @@ export function PlanPreviewCard({ context, schema }: PlanSectionProps): ReactNod
         <Text variant="label">Your plan</Text>
         <Text color="textSecondary">
           {conflictMessage
-            ? 'Your training days don’t fit yet. See below.'
+            ? 'Your training days don’t fit yet. Change them under Shape the plan.'
             : 'Your plan appears here once the date, your training and the taper are set.'}
         </Text>
       </InverseCard>

@@ -27,7 +27,7 @@ export function PlanSections(props: PlanSectionProps): ReactNode {
       <TrainingCard />
       <TaperCard {...props} />
       <PlanPreviewCard {...props} />
-      <ShapeCard {...props} />
+      <ShapeCard />
     </>
   );
 }

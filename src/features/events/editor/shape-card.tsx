@@ -40,7 +40,15 @@ function WeekdayField({ label, hint, selection, onPress }: WeekdayFieldProps): R
   }));
   return (
     <Field label={label} hint={hint}>
-      <Chips label={label} options={options} selection={selection} onPress={onPress} />
+      <Column style={{ marginHorizontal: -SPACING.sm }}>
+        <Chips
+          columnCount={7}
+          label={label}
+          options={options}
+          selection={selection}
+          onPress={onPress}
+        />
+      </Column>
     </Field>
   );
 }
@@ -127,27 +135,24 @@ function ShapeFields(): ReactNode {
   );
 }
 
-function ConflictMessage({ schema }: Pick<PlanSectionProps, 'schema'>): ReactNode {
+export function ConflictMessage({ schema }: Pick<PlanSectionProps, 'schema'>): ReactNode {
   return <FieldError message={usePlanFields(schema).conflictMessage} />;
 }
 
-export function ShapeCard({ schema }: PlanSectionProps): ReactNode {
+export function ShapeCard(): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false);
   return (
-    <>
-      <Card isList>
-        <ListRow
-          label="Shape the plan"
-          detail="Taper shape, recovery day, long days, days you can’t train"
-          aria-expanded={isExpanded}
-          accessory={
-            <Icon name={isExpanded ? 'collapse' : 'expand'} color="textSecondary" size={20} />
-          }
-          onPress={() => setIsExpanded(!isExpanded)}
-        />
-        {isExpanded && <ShapeFields />}
-      </Card>
-      <ConflictMessage schema={schema} />
-    </>
+    <Card isList>
+      <ListRow
+        label="Shape the plan"
+        detail="Taper shape, recovery day, long days, days you can’t train"
+        aria-expanded={isExpanded}
+        accessory={
+          <Icon name={isExpanded ? 'collapse' : 'expand'} color="textSecondary" size={20} />
+        }
+        onPress={() => setIsExpanded(!isExpanded)}
+      />
+      {isExpanded && <ShapeFields />}
+    </Card>
   );
 }

@@ -28,6 +28,7 @@ export function PlannedCard(): ReactNode {
     <Card title="Planned">
       {options.length > 0 && (
         <Chips
+          columnCount={3}
           label="Workout type"
           options={options}
           selection={workoutType}

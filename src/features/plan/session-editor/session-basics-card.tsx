@@ -69,6 +69,7 @@ export function SessionBasicsCard({
       )}
       <Field label="Sport" error={kindState.error?.message}>
         <Chips
+          columnCount={3}
           label="Sport"
           options={toKindOptions(hasPlan ? SESSION_KINDS : ACTIVITY_KINDS)}
           selection={kindField.value}
