@@ -13,21 +13,28 @@ import { encodeRecords, type Database } from './schema';
 const ROWS_PER_STATEMENT = 200;
 const CHILD_FIRST_TABLE_NAMES = [...TABLE_NAMES].reverse();
 
+/** Receives the number of rows of table `name` that the open transaction has saved so far. */
+export type WriteProgressListener = (name: TableName, savedCount: number) => void;
+
 async function upsertRecords<Name extends TableName>(
   database: Database,
   name: Name,
   records: readonly Records[Name][],
+  onProgress?: WriteProgressListener,
 ): Promise<void> {
   const columns = Object.keys(records[0] ?? {}).filter((column) => column !== 'id');
   const assignments = Object.fromEntries(
     columns.map((column) => [column, sql.ref(`excluded.${column}`)]),
   );
+  let savedCount = 0;
   for (const chunk of splitIntoChunks(records, ROWS_PER_STATEMENT)) {
     await database
       .insertInto<TableName>(name)
       .values(encodeRecords<TableName>(name, chunk))
       .onConflict((conflict) => conflict.column('id').doUpdateSet(assignments))
       .execute();
+    savedCount += chunk.length;
+    onProgress?.(name, savedCount);
   }
 }
 
@@ -42,10 +49,14 @@ async function deleteRecords(
 }
 
 /** Saves before it deletes, so that a row detached from a deleted parent escapes the cascade. */
-export async function writeChanges(database: Database, changes: ChangeSet): Promise<void> {
+export async function writeChanges(
+  database: Database,
+  changes: ChangeSet,
+  onProgress?: WriteProgressListener,
+): Promise<void> {
   await database.transaction().execute(async (transaction) => {
     for (const name of TABLE_NAMES)
-      await upsertRecords(transaction, name, changes[name]?.saved ?? []);
+      await upsertRecords(transaction, name, changes[name]?.saved ?? [], onProgress);
     for (const name of CHILD_FIRST_TABLE_NAMES)
       await deleteRecords(transaction, name, changes[name]?.deletedIds ?? []);
   });

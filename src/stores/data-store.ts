@@ -1,7 +1,11 @@
 import { makeObservable, observable, runInAction } from 'mobx';
 import { readHistoryRecords, readStartRecords } from '../database/read-records';
 import type { Database } from '../database/schema';
-import { replaceAllRecords, writeChanges } from '../database/write-records';
+import {
+  replaceAllRecords,
+  writeChanges,
+  type WriteProgressListener,
+} from '../database/write-records';
 import {
   TABLE_NAMES,
   type ChangeSet,
@@ -57,7 +61,10 @@ export class DataStore {
    * Commits the changes in one transaction, then applies them to the tables. `buildChanges` runs
    * after every earlier write has finished, so it never reads stale state.
    */
-  writeChanges(buildChanges: (context: WriteContext) => ChangeSet): Promise<Undo> {
+  writeChanges(
+    buildChanges: (context: WriteContext) => ChangeSet,
+    onProgress?: WriteProgressListener,
+  ): Promise<Undo> {
     return this.enqueueTask(async () => {
       this.clock.refreshToday();
       const context = {
@@ -65,7 +72,10 @@ export class DataStore {
         now: this.clock.getNow().toISOString(),
         createId: this.createId,
       };
-      const inverse = await this.commitChanges(runInAction(() => buildChanges(context)));
+      const inverse = await this.commitChanges(
+        runInAction(() => buildChanges(context)),
+        onProgress,
+      );
       const { revision } = this;
       return () =>
         this.enqueueTask(async () => {
@@ -73,6 +83,14 @@ export class DataStore {
           await this.commitChanges(inverse);
           return true;
         });
+    });
+  }
+
+  /** Resolves to every record, once every earlier write has finished. */
+  readSnapshot(): Promise<Snapshot> {
+    return this.enqueueTask(() => {
+      const entries = TABLE_NAMES.map((name) => [name, this.tables[name].all]);
+      return Promise.resolve(Object.fromEntries(entries) as Snapshot);
     });
   }
 
@@ -104,8 +122,11 @@ export class DataStore {
   }
 
   /** Returns the inverse of `changes`. */
-  private async commitChanges(changes: ChangeSet): Promise<ChangeSet> {
-    await writeChanges(this.database, changes);
+  private async commitChanges(
+    changes: ChangeSet,
+    onProgress?: WriteProgressListener,
+  ): Promise<ChangeSet> {
+    await writeChanges(this.database, changes, onProgress);
     this.revision += 1;
     const inverse: ChangeSet = {};
     const applyTableChanges = <Name extends TableName>(name: Name, table: Tables[Name]): void => {

@@ -3,11 +3,13 @@ import { prepareDatabase } from '../database/prepare-database';
 import type { Database } from '../database/schema';
 import type { Dependencies } from '../dependencies';
 import { AdviceStore } from './advice-store';
+import { BackupStore } from './backup-store';
 import { CheckInStore } from './check-in-store';
 import { ClockStore } from './clock-store';
 import { DataStore } from './data-store';
 import { EventStore } from './event-store';
 import { FitnessStore } from './fitness-store';
+import { ImportStore } from './import-store';
 import { NoteStore } from './note-store';
 import { SessionStore } from './session-store';
 import { SettingsStore } from './settings-store';
@@ -24,6 +26,8 @@ export class RootStore {
   readonly notes: NoteStore;
   readonly fitness: FitnessStore;
   readonly advice: AdviceStore;
+  readonly imports: ImportStore;
+  readonly backup: BackupStore;
 
   constructor(database: Database, dependencies: StoreDependencies) {
     this.clock = new ClockStore(dependencies.getNow);
@@ -35,6 +39,8 @@ export class RootStore {
     this.notes = new NoteStore(this.data);
     this.fitness = new FitnessStore(this.clock, this.events, this.sessions);
     this.advice = new AdviceStore(this.data, this.checkIns);
+    this.imports = new ImportStore(this.data, this.events);
+    this.backup = new BackupStore(this.data, this.clock, this.settings, this.events);
   }
 }
 

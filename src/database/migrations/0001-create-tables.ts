@@ -48,6 +48,8 @@ const STATEMENTS = [
   `create table importBatches (
     id text primary key,
     importedAt text not null,
+    firstFileName text not null,
+    fileCount integer not null check (fileCount >= 1),
     activityCount integer not null check (activityCount >= 0),
     priorValues text not null check (json_type(priorValues) = 'array')
   ) strict`,

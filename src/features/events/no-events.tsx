@@ -30,6 +30,12 @@ export function NoEvents(): ReactNode {
         message="Add your next race and get a day-by-day taper that gets you there fresh."
       >
         <Button label="Create event" icon="add" onPress={() => router.navigate('/event-editor')} />
+        <Button
+          label="Import past training"
+          variant="plain"
+          isSmall
+          onPress={() => router.navigate('/import')}
+        />
       </EmptyState>
       <Row style={{ justifyContent: 'center' }}>
         <Icon name="lock" color="textSecondary" size={16} />

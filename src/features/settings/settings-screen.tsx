@@ -6,6 +6,7 @@ import { Divider } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { ScrollScreen } from '../../ui/screen';
 import { Text } from '../../ui/text';
+import { BackupCard, ExportCard } from '../backup';
 import { PreferencesCard } from './preferences-card';
 
 export function SettingsScreen(): ReactNode {
@@ -14,6 +15,19 @@ export function SettingsScreen(): ReactNode {
       <PreferencesCard />
       <Card isList title="Your records">
         <ListRow
+          label="Import training"
+          detail="From a watch, a training site or a spreadsheet"
+          icon="importFile"
+          onPress={() => router.navigate('/import')}
+        />
+        <Divider />
+        <ListRow
+          label="Training log"
+          icon="history"
+          onPress={() => router.navigate('/training-log')}
+        />
+        <Divider />
+        <ListRow
           label="Check-in history"
           icon="checkIn"
           onPress={() => router.navigate('/check-in-history')}
@@ -21,6 +35,8 @@ export function SettingsScreen(): ReactNode {
         <Divider />
         <ListRow label="All notes" icon="notes" onPress={() => router.navigate('/all-notes')} />
       </Card>
+      <BackupCard />
+      <ExportCard />
       <Card isList>
         <ListRow
           label="Erase all data"

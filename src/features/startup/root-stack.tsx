@@ -9,7 +9,16 @@ import { Screen } from '../../ui/screen';
 import { applyTheme } from '../../ui/theme/apply-theme';
 import { useTodayRefresh } from './use-today-refresh';
 
-const MODAL_ROUTES = ['event-editor', 'session', 'check-in', 'note', 'race-review', 'erase'];
+const MODAL_ROUTES = [
+  'event-editor',
+  'session',
+  'check-in',
+  'note',
+  'race-review',
+  'erase',
+  'import',
+  'restore',
+];
 const MODAL_OPTIONS = { presentation: 'fullScreenModal', animation: 'slide_from_bottom' } as const;
 
 /** Lets the events list paint before the history is read. */

@@ -1,3 +1,4 @@
+import { LIMITS } from '../../domain/model/limits';
 import type { ActivityStart } from './activity-start';
 import type { SportClassification } from './classify-sport';
 import { assertActivityCount, assertRowCount } from './limits';
@@ -17,8 +18,7 @@ interface ActivityDraft {
 
 export type ReadOutcome = ActivityDraft | { skipReason: string };
 
-const MAX_DURATION_HOURS = 48;
-const MAX_DISTANCE_METERS = 2_000_000;
+const MAX_DURATION_HOURS = LIMITS.actualMinutes.max / 60;
 
 function keepInRange(value: number | null | undefined, min: number, max: number): number | null {
   return typeof value === 'number' && value >= min && value <= max ? value : null;
@@ -48,7 +48,7 @@ export function addOutcome(
       ...outcome.classification,
       ...outcome.start,
       durationSeconds: Math.round(outcome.durationSeconds * 1000) / 1000,
-      distanceMeters: keepInRange(outcome.distanceMeters, 0, MAX_DISTANCE_METERS),
+      distanceMeters: keepInRange(outcome.distanceMeters, 0, LIMITS.distanceMeters.max),
       rpe: keepInRange(outcome.rpe, 1, 10),
       averageHeartRate: keepInRange(Math.round(outcome.averageHeartRate ?? 0), 30, 240),
       // Garmin writes 0 for an activity without a score.

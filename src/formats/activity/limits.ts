@@ -1,7 +1,7 @@
 import { ActivityFileError } from './activity-file-error';
 import { hasFitHeader } from './fit/read-fit-messages';
 
-const BYTES_PER_MEGABYTE = 1024 * 1024;
+export const BYTES_PER_MEGABYTE = 1024 * 1024;
 
 export const MAX_FIT_BYTES = 10 * BYTES_PER_MEGABYTE;
 export const MAX_FILE_BYTES = 30 * BYTES_PER_MEGABYTE;
@@ -14,12 +14,21 @@ function throwLimitError(message: string): never {
   throw new ActivityFileError(message, 'limitExceeded');
 }
 
-/** `head` is the start of the file, and `byteCount` its size so far. */
-export function assertFileSize(head: Uint8Array, byteCount = head.length): void {
-  if (byteCount > MAX_FIT_BYTES && hasFitHeader(head)) {
+function assertSize(byteCount: number, isFit: () => boolean): void {
+  if (byteCount > MAX_FIT_BYTES && isFit()) {
     throwLimitError('This FIT file is larger than the limit of 10 MB.');
   }
   if (byteCount > MAX_FILE_BYTES) throwLimitError('This file is larger than the limit of 30 MB.');
+}
+
+/** `head` is the start of the file, and `byteCount` its size so far. */
+export function assertFileSize(head: Uint8Array, byteCount = head.length): void {
+  assertSize(byteCount, () => hasFitHeader(head));
+}
+
+/** For a file that has not been read, whose name is the only evidence of its format. */
+export function assertDeclaredSize(name: string, byteCount: number): void {
+  assertSize(byteCount, () => /\.fit$/i.test(name));
 }
 
 export function assertDecompressedSize(byteCount: number, maxByteCount = MAX_FILE_BYTES): void {

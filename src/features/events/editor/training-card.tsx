@@ -1,16 +1,21 @@
-import { useState, type ReactNode } from 'react';
+import { observer } from 'mobx-react-lite';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useController, useFormState, useWatch } from 'react-hook-form';
 import { FormStepper } from '../../../components/form/form-fields';
 import { KindBadge, toKindOptions } from '../../../components/sport-icons';
+import { computeRecentTraining } from '../../../domain/import/recent-training';
 import { toggleSport } from '../../../domain/input/event-form-values';
 import { NUMBER_FIELDS } from '../../../domain/input/number-fields';
-import { SPORTS } from '../../../domain/model/sport';
+import { SPORTS, type Sport } from '../../../domain/model/sport';
+import { formatQuantity } from '../../../domain/text/format-quantity';
 import { KIND_LABELS } from '../../../domain/text/session-labels';
+import { useStores } from '../../../stores/store-context';
 import { Card } from '../../../ui/card';
 import { Chips } from '../../../ui/fields/chips';
 import { FieldError } from '../../../ui/fields/field-error';
 import { CheckboxRow } from '../../../ui/fields/toggle-rows';
 import { Column, Divider } from '../../../ui/layout';
+import { ListRow } from '../../../ui/list-row';
 import { Text } from '../../../ui/text';
 import { useEventForm } from './use-event-form';
 
@@ -36,6 +41,56 @@ function BaselineConfirmation(): ReactNode {
     </Column>
   );
 }
+
+/** Offers the logged weekly average of each of `sports`, or of every sport while none is chosen. */
+const RecentTrainingOffer = observer(function RecentTrainingOffer({
+  sports,
+}: {
+  sports: readonly Sport[];
+}): ReactNode {
+  const { sessions, fitness, clock } = useStores();
+  const { getValues, updateValues } = useEventForm();
+  const { all } = sessions;
+  const { today } = clock;
+  const { firstDate } = fitness.log;
+  const { weekCount, baselines } = useMemo(
+    () => computeRecentTraining(all, firstDate ?? today, today),
+    [all, firstDate, today],
+  );
+  const offers = baselines
+    .filter(({ sport }) => sports.length === 0 || sports.includes(sport))
+    .map(({ sport, weeklyMinutes }) => ({
+      sport,
+      weeklyMinutes: NUMBER_FIELDS.baselineMinutes.format(weeklyMinutes),
+    }));
+  if (offers.length === 0) return null;
+
+  function applyOffers(): void {
+    const addedSports = sports.length === 0 ? offers.map(({ sport }) => sport) : [];
+    updateValues({
+      baselines: addedSports
+        .reduce(toggleSport, getValues('baselines'))
+        .map((baseline) => ({
+          ...baseline,
+          ...offers.find(({ sport }) => sport === baseline.sport),
+        })),
+    });
+  }
+
+  return (
+    <ListRow
+      label={`Use my last ${weekCount === 1 ? 'week' : formatQuantity(weekCount, 'week')}`}
+      detail={offers
+        .map(({ sport, weeklyMinutes }) => `${KIND_LABELS[sport]} ${weeklyMinutes}`)
+        .join(' · ')}
+      icon="history"
+      color="accent"
+      haptic="selection"
+      accessory={null}
+      onPress={applyOffers}
+    />
+  );
+});
 
 export function TrainingCard(): ReactNode {
   const { control, getValues, updateValues } = useEventForm();
@@ -64,6 +119,7 @@ export function TrainingCard(): ReactNode {
           field={NUMBER_FIELDS.baselineMinutes}
         />
       ))}
+      <RecentTrainingOffer sports={sports} />
       <Text variant="caption">
         The plan holds this volume and then tapers it. It doesn’t build you up to a distance.
       </Text>

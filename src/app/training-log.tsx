@@ -1,0 +1,1 @@
+export { TrainingLogScreen as default } from '../features/import/training-log-screen';

@@ -1,0 +1,70 @@
+import { observer } from 'mobx-react-lite';
+import { useState, type ReactNode } from 'react';
+import { toKindOptions } from '../../../components/sport-icons';
+import type { SportChoice } from '../../../domain/import/import-activity';
+import type { SportGroup } from '../../../domain/import/sport-groups';
+import { ACTIVITY_KINDS } from '../../../domain/model/sport';
+import type { ImportReview } from '../../../stores/import-review';
+import { ActionList } from '../../../ui/action-list';
+import { Card } from '../../../ui/card';
+import type { ChipOption } from '../../../ui/fields/chips';
+import { SelectField } from '../../../ui/fields/select-field';
+import { Sheet } from '../../../ui/sheet';
+import { Text } from '../../../ui/text';
+import { formatActivityCount } from '../import-text';
+
+const SPORT_OPTIONS: ChipOption<SportChoice>[] = [
+  ...toKindOptions(ACTIVITY_KINDS),
+  { value: 'leaveOut', label: 'Leave out', icon: 'close' },
+];
+
+function describeSubject({ subject }: SportGroup): string {
+  if (subject.type === 'remainder') return 'All the rest';
+  return subject.type === 'sportName' ? `“${subject.name}”` : subject.name;
+}
+
+interface SportsCardProps {
+  review: ImportReview;
+  shouldShowErrors: boolean;
+}
+
+export const SportsCard = observer(function SportsCard({
+  review,
+  shouldShowErrors,
+}: SportsCardProps): ReactNode {
+  const [openGroup, setOpenGroup] = useState<SportGroup | null>(null);
+  const groups = review.sportGroups;
+  if (groups.length === 0) return null;
+  return (
+    <>
+      <Card title="Which sport is it?">
+        {groups.map((group) => (
+          <SelectField
+            key={group.questionKeys[0]}
+            label={describeSubject(group)}
+            hint={formatActivityCount(group.activityCount)}
+            icon="expand"
+            placeholder="Choose a sport"
+            value={SPORT_OPTIONS.find(({ value }) => value === group.choice)?.label ?? null}
+            error={shouldShowErrors && !group.choice ? 'Choose a sport, or Leave out' : undefined}
+            onPress={() => setOpenGroup(group)}
+          />
+        ))}
+        {groups.some(({ subject }) => subject.type === 'sportName') && (
+          <Text variant="caption">The sport you give a name is remembered for next time.</Text>
+        )}
+      </Card>
+      {openGroup && (
+        <Sheet title={describeSubject(openGroup)} onClosed={() => setOpenGroup(null)}>
+          <ActionList
+            actions={SPORT_OPTIONS.map(({ value, ...option }) => ({
+              ...option,
+              isSelected: value === openGroup.choice,
+              onPress: () => review.chooseSport(openGroup.questionKeys, value),
+            }))}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+});

@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { ModalHeader } from '../../components/navigation';
+import type { ReadFile } from '../../formats/activity/read-activity-files';
+import { Button } from '../../ui/button';
+import { InverseCard } from '../../ui/card';
+import { FormScreen } from '../../ui/form-screen';
+import { Icon } from '../../ui/icon';
+import { Column, Row } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { FileHelpCard } from './file-help-card';
+import { RecentImportsCard } from './recent-imports-card';
+import { RefusedFilesNotice } from './refused-files-notice';
+
+interface StartScreenProps {
+  /** Set when the last pick gave nothing to review. */
+  refusedFiles: readonly ReadFile[] | null;
+  onChooseFiles: () => void;
+}
+
+function IntroCard(): ReactNode {
+  return (
+    <InverseCard>
+      <Column gap="xs">
+        <Text variant="title">Don’t type it twice</Text>
+        <Text color="textSecondary">
+          Bring in what you’ve recorded. It ticks off your plan and sharpens your forecast, and you
+          check it all before it’s saved.
+        </Text>
+      </Column>
+      <Row>
+        <Icon name="lock" color="textSecondary" size={16} />
+        <Text variant="caption">Only summaries are kept, never your routes.</Text>
+      </Row>
+    </InverseCard>
+  );
+}
+
+export function StartScreen({ refusedFiles, onChooseFiles }: StartScreenProps): ReactNode {
+  return (
+    <FormScreen
+      header={<ModalHeader title="Import training" />}
+      footer={
+        <Button
+          label={refusedFiles ? 'Choose other files' : 'Choose files'}
+          icon="importFile"
+          onPress={onChooseFiles}
+        />
+      }
+    >
+      {refusedFiles ? <RefusedFilesNotice files={refusedFiles} /> : <IntroCard />}
+      <FileHelpCard />
+      <RecentImportsCard />
+      <Text variant="caption" align="center">
+        FIT, TCX, GPX and CSV files, also zipped. Up to 10 MB for a FIT file, 30 MB for any other,
+        and 50,000 activities at a time.
+      </Text>
+    </FormScreen>
+  );
+}
