@@ -8,11 +8,13 @@ import { useAppFonts } from '../../ui/theme/use-app-fonts';
 import { AppProviders } from './app-providers';
 import { DatabaseErrorScreen } from './database-error-screen';
 import { RootStack } from './root-stack';
+import { useThemeSetting } from './use-theme-setting';
 
 export const RootLayout = observer(function RootLayout(): ReactNode {
   const dependencies = useDependencies();
   const [startup] = useState(() => new StartupStore(dependencies));
   const areFontsReady = useAppFonts();
+  useThemeSetting(startup);
   const { state } = startup;
   const isReady = areFontsReady && state.status !== 'opening';
 

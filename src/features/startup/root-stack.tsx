@@ -1,12 +1,9 @@
 import { Stack } from 'expo-router';
-import { autorun } from 'mobx';
 import { observer } from 'mobx-react-lite';
-import { useEffect, useLayoutEffect, type PropsWithChildren, type ReactNode } from 'react';
-import { useDependencies } from '../../dependencies';
+import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import type { StartupStore } from '../../stores/startup-store';
 import { useStores } from '../../stores/store-context';
 import { Screen } from '../../ui/screen';
-import { applyTheme } from '../../ui/theme/apply-theme';
 import { useTodayRefresh } from './use-today-refresh';
 
 const MODAL_ROUTES = [
@@ -41,18 +38,7 @@ const HistoryGate = observer(function HistoryGate({
 });
 
 export function RootStack({ startup }: StartupProps): ReactNode {
-  const { settings } = useStores();
-  const { setSystemTheme } = useDependencies();
   useTodayRefresh();
-
-  useLayoutEffect(
-    () =>
-      autorun(() => {
-        setSystemTheme(settings.current.theme);
-        applyTheme(settings.current.theme);
-      }),
-    [settings, setSystemTheme],
-  );
 
   useEffect(() => {
     const timer = setTimeout(() => void startup.loadHistory(), HISTORY_PREFETCH_DELAY_MS);
