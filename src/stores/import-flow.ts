@@ -1,12 +1,22 @@
 import { action, makeObservable, observableRef } from 'mobx';
+import type { PickedFile } from '../dependencies';
+import type { ImportTarget } from '../domain/import/plan-import';
+import type { ImportSummary } from '../domain/import/summarize-import';
+import { yieldToEventLoop } from '../formats/activity/parse-progress';
 import {
   readActivityFiles,
   type ReadFile,
   type ReadProgress,
 } from '../formats/activity/read-activity-files';
-import { ImportFiles } from './import-files';
-import { ImportReview, type ImportResult, type ImportStores } from './import-review';
+import { ImportReview } from './import-review';
+import { ImportSource } from './import-source';
 import { readPickedFiles, type PickerDependencies } from './picked-files';
+import type { RootStore } from './root-store';
+import { throttleCalls } from './throttle-calls';
+
+export interface ImportResult extends ImportSummary {
+  batchId: string;
+}
 
 type ImportStage =
   | { name: 'start' }
@@ -16,7 +26,7 @@ type ImportStage =
   | { name: 'review'; review: ImportReview }
   | { name: 'done'; result: ImportResult };
 
-/** Leads one import from the file picker to its result. */
+/** Leads one import from the file picker to its result. Requires the history to be loaded. */
 export class ImportFlow {
   stage: ImportStage = { name: 'start' };
 
@@ -24,7 +34,7 @@ export class ImportFlow {
   private readSignal: { aborted: boolean } | null = null;
 
   constructor(
-    private readonly stores: ImportStores,
+    private readonly stores: Pick<RootStore, 'data' | 'events' | 'clock'>,
     private readonly dependencies: PickerDependencies,
   ) {
     makeObservable<this, 'setStage'>(this, { stage: observableRef, setStage: action });
@@ -36,12 +46,10 @@ export class ImportFlow {
     const signal = { aborted: false };
     this.readSignal = signal;
     try {
-      const files = await readPickedFiles(this.dependencies, { isMultiple: true }, (pickedFiles) =>
-        readActivityFiles(pickedFiles, signal, (progress) =>
-          this.setStage({ name: 'reading', progress }),
-        ),
+      const stage = await readPickedFiles(this.dependencies, { isMultiple: true }, (files) =>
+        this.readFiles(files, signal),
       );
-      if (files) this.setStage(this.createStage(files));
+      if (stage) this.setStage(signal.aborted ? { name: 'start' } : stage);
     } catch {
       this.setStage(signal.aborted ? { name: 'start' } : { name: 'unreadable', files: [] });
     } finally {
@@ -57,16 +65,53 @@ export class ImportFlow {
     this.setStage({ name: 'start' });
   }
 
-  /** Stays in the review when the write fails. */
+  /** Saves in one transaction. When that fails, it rejects and the review stays as it was. */
   async saveImport(): Promise<void> {
     if (this.stage.name !== 'review' || this.stage.review.isSaving) return;
-    this.setStage({ name: 'done', result: await this.stage.review.saveImport() });
+    const { review } = this.stage;
+    const showSavedCount = throttleCalls((savedCount: number) => review.setSavedCount(savedCount));
+    let result = { ...review.summary, batchId: '' };
+    showSavedCount(0);
+    try {
+      // The yields keep building, committing and rendering in separate tasks.
+      await yieldToEventLoop({});
+      await this.stores.data.writeChanges(
+        (context) => {
+          const batchId = context.createId();
+          const changes = review.buildChanges(batchId, this.getTarget(), context);
+          result = { ...review.summary, batchId };
+          return changes;
+        },
+        (name, savedCount) => {
+          if (name === 'sessions') showSavedCount(savedCount);
+        },
+      );
+    } catch (error) {
+      review.setSavedCount(null);
+      throw error;
+    }
+    await yieldToEventLoop({});
+    this.setStage({ name: 'done', result });
   }
 
-  private createStage(files: readonly ReadFile[]): ImportStage {
-    return files.every(({ failure }) => failure !== null)
-      ? { name: 'unreadable', files }
-      : { name: 'review', review: new ImportReview(this.stores, new ImportFiles(files)) };
+  private async readFiles(
+    pickedFiles: readonly PickedFile[],
+    signal: { aborted: boolean },
+  ): Promise<ImportStage> {
+    const showProgress = throttleCalls((progress: ReadProgress) =>
+      this.setStage({ name: 'reading', progress }),
+    );
+    const files = await readActivityFiles(pickedFiles, signal, showProgress);
+    if (files.every(({ failure }) => failure !== null)) return { name: 'unreadable', files };
+    const { sportMappings } = this.stores.data.tables;
+    const source = new ImportSource(files, this.getTarget(), sportMappings.all);
+    await source.refreshActivities();
+    return { name: 'review', review: new ImportReview(source) };
+  }
+
+  private getTarget(): ImportTarget {
+    const { data, events, clock } = this.stores;
+    return { events: events.all, sessions: data.tables.sessions.all, today: clock.today };
   }
 
   private setStage(stage: ImportStage): void {

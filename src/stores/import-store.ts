@@ -24,12 +24,6 @@ export class ImportStore {
       .reverse();
   }
 
-  /** Counts the sessions of the batch that the athlete has not edited or deleted since. */
-  countRevertibleSessions(batchId: string): number {
-    return this.data.tables.sessions.all.filter(({ importBatchId }) => importBatchId === batchId)
-      .length;
-  }
-
   async undoImport(batchId: string): Promise<void> {
     const { importBatches, sessions } = this.data.tables;
     await this.data.writeChanges(({ now }) =>

@@ -23,7 +23,7 @@ function listSportMappings(activities: readonly ImportActivity[]): SportMapping[
 }
 
 /** Returns `plannedSession` as the activity completes it, or else a new session of history. */
-export function toImportedSession(
+function toImportedSession(
   activity: ImportActivity,
   plannedSession: Session | undefined,
   defaultRpe: number,
@@ -63,7 +63,7 @@ export function createImportChanges(
   for (const session of saved) session.importBatchId = batch.id;
   return {
     importBatches: {
-      saved: [{ ...batch, importedAt: context.now, activityCount: saved.length, priorValues }],
+      saved: [{ ...batch, importedAt: context.now, activityCount: selected.length, priorValues }],
     },
     sessions: { saved },
     sportMappings: { saved: listSportMappings(selected) },

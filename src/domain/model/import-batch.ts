@@ -18,7 +18,7 @@ export interface ImportBatch {
   importedAt: string;
   firstFileName: string;
   fileCount: number;
-  /** The number of sessions that the import added or changed. */
+  /** Excludes duplicates, so it is 0 for an import that only added values to logged sessions. */
   activityCount: number;
   priorValues: PriorSessionValues[];
 }

@@ -8,7 +8,7 @@ import { SPACING } from '../../ui/theme/metrics';
 
 const STEPS_BY_SOURCE = {
   'Garmin Connect': [
-    'Open the Garmin Connect website. The app can’t export.',
+    'Open the Garmin Connect website, rather than the app.',
     'For many activities, go to All Activities, scroll back as far as you want, and choose Export CSV.',
     'For one, open it and export the original file from its gear menu. There’s no need to unzip it.',
   ],

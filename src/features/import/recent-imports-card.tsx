@@ -29,7 +29,10 @@ export const RecentImportsCard = observer(function RecentImportsCard(): ReactNod
                   {fileText}
                 </Text>
                 <Text variant="caption">
-                  {dateText} · {formatActivityCount(batch.activityCount)}
+                  {dateText} ·{' '}
+                  {batch.activityCount > 0
+                    ? formatActivityCount(batch.activityCount)
+                    : 'Details added'}
                 </Text>
               </Column>
               <Touchable

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { goBack, ModalHeader } from '../../components/navigation';
 import { formatQuantity } from '../../domain/text/format-quantity';
-import type { ImportResult } from '../../stores/import-review';
+import type { ImportResult } from '../../stores/import-flow';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { FormScreen } from '../../ui/form-screen';
@@ -45,7 +45,7 @@ export function ResultScreen({ result, onUndone }: ResultScreenProps): ReactNode
         <Divider />
         <ListRow
           label="Undo this import"
-          detail="You can also do this later, under Recent imports."
+          detail="Or later, under Recent imports"
           icon="undo"
           accessory={null}
           onPress={() => undoImport(result.batchId)}

@@ -48,8 +48,8 @@ export function StartScreen({ refusedFiles, onChooseFiles }: StartScreenProps): 
       }
     >
       {refusedFiles ? <RefusedFilesNotice files={refusedFiles} /> : <IntroCard />}
-      <FileHelpCard />
       <RecentImportsCard />
+      <FileHelpCard />
       <Text variant="caption" align="center">
         FIT, TCX, GPX and CSV files, also zipped. Up to 10 MB for a FIT file, 30 MB for any other,
         and 50,000 activities at a time.

@@ -47,7 +47,7 @@ export const SummaryCard = observer(function SummaryCard({
       </Column>
       <Divider />
       <Row isSpread isWrapping align="flex-start" style={{ columnGap: SPACING.lg }}>
-        <Stat label="From your plan" value={formatInteger(plannedCount)} />
+        <Stat label="On your plan" value={formatInteger(plannedCount)} />
         <Stat label="As history" value={formatInteger(importedCount - plannedCount)} />
         <Stat label="Duplicates" value={formatInteger(duplicateCount)} />
       </Row>

@@ -82,7 +82,7 @@ export const TrainingLogScreen = observer(function TrainingLogScreen(): ReactNod
         <EmptyState
           illustration={<IconIllustration name="history" />}
           title="Nothing logged yet"
-          message="Every session that you complete or import appears here, and counts toward your fitness."
+          message="Every session that you complete or import appears here, and counts towards your fitness."
         >
           <Button
             label="Import training"

@@ -2,7 +2,6 @@ import { useWrite } from '../../components/use-write';
 import { useDependencies } from '../../dependencies';
 import { useStores } from '../../stores/store-context';
 import { showToast } from '../../ui/toasts';
-import { formatActivityCount } from './import-text';
 
 /** Returns a function that asks for confirmation and then undoes the batch. */
 export function useUndoImport(onUndone?: () => void): (batchId: string) => void {
@@ -11,10 +10,10 @@ export function useUndoImport(onUndone?: () => void): (batchId: string) => void 
   const { runWrite } = useWrite();
 
   async function confirmAndUndo(batchId: string): Promise<void> {
-    const sessionCount = imports.countRevertibleSessions(batchId);
     const isConfirmed = await showDialog({
       title: 'Undo this import?',
-      message: `This takes out ${formatActivityCount(sessionCount)} and puts your plan back as it was. Anything you’ve edited since stays.`,
+      message:
+        'Its activities are taken out, and the sessions it changed go back as they were. Anything you’ve edited since stays.',
       actions: [{ label: 'Undo import', value: true, isDestructive: true }],
     });
     if (!isConfirmed) return;

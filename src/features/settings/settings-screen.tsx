@@ -16,7 +16,7 @@ export function SettingsScreen(): ReactNode {
       <Card isList title="Your records">
         <ListRow
           label="Import training"
-          detail="From a watch, a training site or a spreadsheet"
+          detail="From a watch, app or spreadsheet"
           icon="importFile"
           onPress={() => router.navigate('/import')}
         />

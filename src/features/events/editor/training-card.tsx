@@ -68,12 +68,10 @@ const RecentTrainingOffer = observer(function RecentTrainingOffer({
   function applyOffers(): void {
     const addedSports = sports.length === 0 ? offers.map(({ sport }) => sport) : [];
     updateValues({
-      baselines: addedSports
-        .reduce(toggleSport, getValues('baselines'))
-        .map((baseline) => ({
-          ...baseline,
-          ...offers.find(({ sport }) => sport === baseline.sport),
-        })),
+      baselines: addedSports.reduce(toggleSport, getValues('baselines')).map((baseline) => ({
+        ...baseline,
+        ...offers.find(({ sport }) => sport === baseline.sport),
+      })),
     });
   }
 

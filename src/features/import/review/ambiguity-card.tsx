@@ -1,10 +1,10 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import type { Ambiguity, ParseOptions } from '../../../formats/parse-activity-file';
-import type { ImportFiles } from '../../../stores/import-files';
+import type { ImportSource } from '../../../stores/import-source';
 import { Card } from '../../../ui/card';
+import { Chips } from '../../../ui/fields/chips';
 import { Field } from '../../../ui/fields/field';
-import { SegmentedControl } from '../../../ui/fields/segmented-control';
 import { describeFiles } from '../import-text';
 
 const QUESTIONS: {
@@ -33,7 +33,7 @@ const QUESTIONS: {
 ];
 
 interface AmbiguityCardProps {
-  source: ImportFiles;
+  source: ImportSource;
   shouldShowErrors: boolean;
 }
 
@@ -42,21 +42,22 @@ export const AmbiguityCard = observer(function AmbiguityCard({
   shouldShowErrors,
 }: AmbiguityCardProps): ReactNode {
   const fields = QUESTIONS.flatMap(({ name, label, options }) => {
-    const fileNames = source.listAmbiguousNames(name);
-    if (fileNames[0] === undefined) return [];
+    const files = source.files.filter(({ ambiguities }) => ambiguities.includes(name));
+    if (!files[0]) return [];
     const answer = source.answers[name] ?? null;
     return (
       <Field
         key={name}
         label={label}
-        hint={describeFiles(fileNames[0], fileNames.length)}
+        hint={describeFiles(files[0].name, files.length)}
         error={shouldShowErrors && answer === null ? 'Choose one' : undefined}
       >
-        <SegmentedControl<string>
+        <Chips<string>
+          columnCount={options.length}
           label={label}
           options={options}
-          value={answer}
-          onChange={(value) => void source.setAnswers({ [name]: value })}
+          selection={answer}
+          onPress={(value) => void source.setAnswers({ [name]: value })}
         />
       </Field>
     );

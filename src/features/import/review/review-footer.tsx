@@ -53,8 +53,8 @@ export const ReviewFooter = observer(function ReviewFooter({
           />
         )}
         <Button
-          label={source.isRereading ? 'Reading again…' : getSubmitLabel(summary)}
-          isDisabled={writeCount === 0 || source.isRereading || review.isSaving}
+          label={source.isChecking ? 'Checking…' : getSubmitLabel(summary)}
+          isDisabled={writeCount === 0 || source.isChecking || review.isSaving}
           onPress={onSubmit}
         />
       </Column>

@@ -1,7 +1,7 @@
+import type { CheckedActivities } from '../../../domain/import/check-activities';
 import { isDuplicate, type ImportActivity } from '../../../domain/import/import-activity';
 import { formatDate } from '../../../domain/text/format-date';
 import type { ReadFile } from '../../../formats/activity/read-activity-files';
-import type { ImportReview } from '../../../stores/import-review';
 
 export interface LeftOutEntry {
   fileName: string;
@@ -32,7 +32,7 @@ function listLeftOutEntries({ name, failure, skippedRows }: ReadFile): LeftOutEn
 
 export function buildReviewLists(
   files: readonly ReadFile[],
-  { importable, future }: ImportReview['activities'],
+  { importable, future }: CheckedActivities,
 ): ReviewLists {
   const newestFirst = [...importable].sort(compareNewestFirst);
   return {

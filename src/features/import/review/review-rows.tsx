@@ -1,21 +1,19 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
-import { describeEffort } from '../../../components/session-row';
-import { KindBadge } from '../../../components/sport-icons';
+import { resolveRpe } from '../../../domain/import/estimate-rpe';
 import { isDuplicate, type ImportActivity } from '../../../domain/import/import-activity';
-import { toImportedSession } from '../../../domain/import/import-changes';
 import { isSelected, type ImportPlan } from '../../../domain/import/plan-import';
+import { formatDistance, getDisplayUnit } from '../../../domain/text/distance';
 import { formatRelativeDate } from '../../../domain/text/format-date';
-import { capitalizeText } from '../../../domain/text/format-quantity';
-import { getSessionTitle, KIND_LABELS } from '../../../domain/text/session-labels';
+import { capitalizeText, formatDuration } from '../../../domain/text/format-quantity';
+import { formatRpe, getSessionTitle, KIND_LABELS } from '../../../domain/text/session-labels';
 import type { ImportReview } from '../../../stores/import-review';
 import { useStores } from '../../../stores/store-context';
 import { Card } from '../../../ui/card';
-import { CheckMark } from '../../../ui/fields/check-mark';
-import { Column, Row } from '../../../ui/layout';
-import { PressableCard } from '../../../ui/pressable-card';
+import { Column } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
 import { SPACING } from '../../../ui/theme/metrics';
+import { ActivityCard } from './activity-card';
 import type { LeftOutEntry } from './review-lists';
 
 function getSportLabel({ kind, sourceSport }: ImportActivity): string {
@@ -30,7 +28,7 @@ function describeOutcome(activity: ImportActivity, plan: ImportPlan, isChecked: 
   if (plannedSession) return `Completes your ${getSessionTitle(plannedSession).toLowerCase()}`;
   if (isChecked) return isDuplicate(activity) ? 'Counts as a separate session' : '';
   if (originalActivity) return `Also in ${originalActivity.fileName}`;
-  if (plan.enrichedSessions.has(activity)) return 'Already logged. Adds the recorded details';
+  if (plan.enrichedSessions.has(activity)) return 'Already logged, adds details';
   if (originalSession) return originalSession.importBatchId ? 'Already imported' : 'Already logged';
   return '';
 }
@@ -45,38 +43,30 @@ export const ActivityRow = observer(function ActivityRow({
   review,
 }: ActivityRowProps): ReactNode {
   const { settings, clock } = useStores();
-  const { today } = clock;
+  const { minutes, distanceMeters } = activity;
+  const kind = activity.kind ?? 'other';
   const isChecked = isSelected(activity, review.selection);
   const plannedSession = review.plan.plannedSessions.get(activity);
-  const previewContext = { today, now: '', createId: (): string => '' };
-  const session = toImportedSession(activity, plannedSession, review.defaultRpe, previewContext);
-  const title = `${getSportLabel(activity)} · ${formatRelativeDate(activity.date, today)}`;
-  const detail = describeEffort(session, settings.current.distanceUnit);
-  const outcome = describeOutcome(activity, review.plan, isChecked);
+  const { rpe, source } = resolveRpe(activity, plannedSession, review.defaultRpe);
+  const unit = getDisplayUnit(kind, settings.current.distanceUnit);
+  const title = `${getSportLabel(activity)} · ${formatRelativeDate(activity.date, clock.today)}`;
+  const details = [
+    formatDuration(minutes) + (distanceMeters ? ` · ${formatDistance(distanceMeters, unit)}` : ''),
+    ...(isDuplicate(activity) && !isChecked
+      ? []
+      : [formatRpe(rpe) + (source === 'file' ? '' : ' (estimated)')]),
+  ];
   return (
-    <PressableCard
-      role="checkbox"
-      label={[title, detail, outcome].filter(Boolean).join(', ')}
-      aria-checked={isChecked}
-      haptic="selection"
-      onPress={() => review.setSelected(activity.id, !isChecked)}
-      style={{ paddingVertical: SPACING.md, marginBottom: SPACING.sm }}
-    >
-      <Row gap="md">
-        <KindBadge kind={session.kind} />
-        <Column isFlexible>
-          <Text variant="bodyStrong">{title}</Text>
-          <Text variant="caption">{detail}</Text>
-          {outcome !== '' && (
-            <Text variant="captionStrong" color={plannedSession ? 'success' : 'textSecondary'}>
-              {outcome}
-            </Text>
-          )}
-        </Column>
-        {/* The key keeps a recycled row from playing the animation of a tap. */}
-        <CheckMark key={activity.id} isChecked={isChecked} />
-      </Row>
-    </PressableCard>
+    <ActivityCard
+      review={review}
+      activityId={activity.id}
+      kind={kind}
+      title={title}
+      details={details.join('\n')}
+      outcome={describeOutcome(activity, review.plan, isChecked)}
+      isChecked={isChecked}
+      isPlanned={plannedSession !== undefined}
+    />
   );
 });
 

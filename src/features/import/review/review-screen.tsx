@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { observer } from 'mobx-react-lite';
+import { Observer, observer } from 'mobx-react-lite';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { useEditor } from '../../../components/form/use-editor';
 import { ModalHeader } from '../../../components/navigation';
@@ -7,14 +7,17 @@ import { useDependencies } from '../../../dependencies';
 import type { ImportActivity } from '../../../domain/import/import-activity';
 import { formatInteger } from '../../../domain/text/format-quantity';
 import type { ImportReview } from '../../../stores/import-review';
+import { ActionList } from '../../../ui/action-list';
 import { Chips } from '../../../ui/fields/chips';
 import { Column } from '../../../ui/layout';
 import { Screen, useContentPadding } from '../../../ui/screen';
+import { Sheet } from '../../../ui/sheet';
 import { Text } from '../../../ui/text';
 import { SPACING } from '../../../ui/theme/metrics';
 import { RefusedFilesNotice } from '../refused-files-notice';
 import { SummaryCard } from '../summary-card';
 import { AmbiguityCard } from './ambiguity-card';
+import type { ChoiceSheet } from './choice-sheet';
 import { OptionsCard } from './options-card';
 import { ReviewFooter } from './review-footer';
 import { buildReviewLists, type LeftOutEntry, type ReviewLists } from './review-lists';
@@ -39,12 +42,13 @@ export const ReviewScreen = observer(function ReviewScreen({
   saveImport,
 }: ReviewScreenProps): ReactNode {
   const { triggerHaptic } = useDependencies();
-  const { isSaving, activities, source } = review;
-  const { files } = source;
-  const { runWrite } = useEditor(review.isEdited && !isSaving);
+  const { source } = review;
+  const { files, activities } = source;
+  const { runWrite } = useEditor(review.hasUnsavedChoices);
   const listRef = useRef<FlashListRef<ListItem>>(null);
   const [chosenListName, setChosenListName] = useState<keyof ReviewLists>('new');
   const [shouldShowErrors, setShouldShowErrors] = useState(false);
+  const [sheet, setSheet] = useState<ChoiceSheet | null>(null);
 
   const lists = useMemo(() => buildReviewLists(files, activities), [files, activities]);
   const listOptions = LIST_OPTIONS.filter(({ value }) => lists[value].length > 0).map(
@@ -66,28 +70,34 @@ export const ReviewScreen = observer(function ReviewScreen({
 
   return (
     <Screen header={<ModalHeader title="Check your import" />}>
-      <Column isFlexible style={{ pointerEvents: isSaving ? 'none' : 'auto' }}>
-        <FlashList<ListItem>
-          ref={listRef}
-          data={lists[listName]}
-          renderItem={({ item }) =>
-            'reason' in item ? (
-              <LeftOutRow entry={item} />
-            ) : (
-              <ActivityRow activity={item} review={review} />
-            )
-          }
-          maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={useContentPadding({ hasBottomBar: true })}
-          ListHeaderComponent={
-            <Column gap="md" style={{ paddingBottom: SPACING.md }}>
-              <SummaryCard summary={review.summary} outcome="to import" />
-              <AmbiguityCard source={source} shouldShowErrors={shouldShowErrors} />
-              <SportsCard review={review} shouldShowErrors={shouldShowErrors} />
-              {refusedFiles.length > 0 && (
-                <RefusedFilesNotice files={refusedFiles} message="You can import the rest." />
-              )}
-              <OptionsCard review={review} />
+      <FlashList<ListItem>
+        ref={listRef}
+        data={lists[listName]}
+        renderItem={({ item }) =>
+          'reason' in item ? (
+            <LeftOutRow entry={item} />
+          ) : (
+            <ActivityRow activity={item} review={review} />
+          )
+        }
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={useContentPadding({ hasBottomBar: true })}
+        ListHeaderComponent={
+          <Column gap="md" style={{ paddingBottom: SPACING.md }}>
+            <Observer>
+              {() => <SummaryCard summary={review.summary} outcome="to import" />}
+            </Observer>
+            <AmbiguityCard source={source} shouldShowErrors={shouldShowErrors} />
+            <SportsCard
+              review={review}
+              shouldShowErrors={shouldShowErrors}
+              onOpenSheet={setSheet}
+            />
+            {refusedFiles.length > 0 && (
+              <RefusedFilesNotice files={refusedFiles} message="You can import the rest." />
+            )}
+            <OptionsCard review={review} onOpenSheet={setSheet} />
+            {listOptions.length > 1 && (
               <Chips
                 label="Show"
                 ground="background"
@@ -95,20 +105,25 @@ export const ReviewScreen = observer(function ReviewScreen({
                 selection={listName}
                 onPress={setChosenListName}
               />
-              {listName === 'duplicates' && (
-                <Text variant="caption">
-                  These won’t be counted twice. Tick one only if it was a separate session.
-                </Text>
-              )}
-            </Column>
-          }
-        />
-      </Column>
+            )}
+            {listName === 'duplicates' && (
+              <Text variant="caption">
+                These won’t be counted twice. Tick one only if it was a separate session.
+              </Text>
+            )}
+          </Column>
+        }
+      />
       <ReviewFooter
         review={review}
         shouldShowErrors={shouldShowErrors}
         onSubmit={() => runWrite(submitReview)}
       />
+      {sheet && (
+        <Sheet title={sheet.title} onClosed={() => setSheet(null)}>
+          <ActionList actions={sheet.actions} />
+        </Sheet>
+      )}
     </Screen>
   );
 });

@@ -1,17 +1,16 @@
 import { observer } from 'mobx-react-lite';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { toKindOptions } from '../../../components/sport-icons';
 import type { SportChoice } from '../../../domain/import/import-activity';
 import type { SportGroup } from '../../../domain/import/sport-groups';
 import { ACTIVITY_KINDS } from '../../../domain/model/sport';
 import type { ImportReview } from '../../../stores/import-review';
-import { ActionList } from '../../../ui/action-list';
 import { Card } from '../../../ui/card';
 import type { ChipOption } from '../../../ui/fields/chips';
 import { SelectField } from '../../../ui/fields/select-field';
-import { Sheet } from '../../../ui/sheet';
 import { Text } from '../../../ui/text';
 import { formatActivityCount } from '../import-text';
+import type { ChoiceSheet } from './choice-sheet';
 
 const SPORT_OPTIONS: ChipOption<SportChoice>[] = [
   ...toKindOptions(ACTIVITY_KINDS),
@@ -26,45 +25,44 @@ function describeSubject({ subject }: SportGroup): string {
 interface SportsCardProps {
   review: ImportReview;
   shouldShowErrors: boolean;
+  onOpenSheet: (sheet: ChoiceSheet) => void;
 }
 
 export const SportsCard = observer(function SportsCard({
   review,
   shouldShowErrors,
+  onOpenSheet,
 }: SportsCardProps): ReactNode {
-  const [openGroup, setOpenGroup] = useState<SportGroup | null>(null);
+  function openSportSheet(group: SportGroup): void {
+    onOpenSheet({
+      title: describeSubject(group),
+      actions: SPORT_OPTIONS.map(({ value, ...option }) => ({
+        ...option,
+        isSelected: value === group.choice,
+        onPress: () => void review.chooseSport(group.questionKeys, value),
+      })),
+    });
+  }
+
   const groups = review.sportGroups;
   if (groups.length === 0) return null;
   return (
-    <>
-      <Card title="Which sport is it?">
-        {groups.map((group) => (
-          <SelectField
-            key={group.questionKeys[0]}
-            label={describeSubject(group)}
-            hint={formatActivityCount(group.activityCount)}
-            icon="expand"
-            placeholder="Choose a sport"
-            value={SPORT_OPTIONS.find(({ value }) => value === group.choice)?.label ?? null}
-            error={shouldShowErrors && !group.choice ? 'Choose a sport, or Leave out' : undefined}
-            onPress={() => setOpenGroup(group)}
-          />
-        ))}
-        {groups.some(({ subject }) => subject.type === 'sportName') && (
-          <Text variant="caption">The sport you give a name is remembered for next time.</Text>
-        )}
-      </Card>
-      {openGroup && (
-        <Sheet title={describeSubject(openGroup)} onClosed={() => setOpenGroup(null)}>
-          <ActionList
-            actions={SPORT_OPTIONS.map(({ value, ...option }) => ({
-              ...option,
-              isSelected: value === openGroup.choice,
-              onPress: () => review.chooseSport(openGroup.questionKeys, value),
-            }))}
-          />
-        </Sheet>
+    <Card title="Which sport is it?">
+      {groups.map((group) => (
+        <SelectField
+          key={group.questionKeys[0]}
+          label={describeSubject(group)}
+          hint={formatActivityCount(group.activityCount)}
+          icon="expand"
+          placeholder="Choose a sport"
+          value={SPORT_OPTIONS.find(({ value }) => value === group.choice)?.label ?? null}
+          error={shouldShowErrors && !group.choice ? 'Choose a sport, or Leave out' : undefined}
+          onPress={() => openSportSheet(group)}
+        />
+      ))}
+      {groups.some(({ subject }) => subject.type === 'sportName') && (
+        <Text variant="caption">Each name is remembered for next time.</Text>
       )}
-    </>
+    </Card>
   );
 });

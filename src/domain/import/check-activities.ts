@@ -1,8 +1,16 @@
 import { groupBy } from '../collections';
 import { isPending, type Session } from '../model/session';
-import type { ImportActivity } from './import-activity';
+import { listImportActivities, type ImportActivity, type SportChoice } from './import-activity';
+import type { ActivitySource } from './parsed-activity';
+import type { ImportTarget } from './plan-import';
 import { isWallClockTime, toSessionRecording, type SessionRecording } from './recording';
 import { RecordingIndex } from './recording-index';
+
+export interface CheckedActivities {
+  importable: ImportActivity[];
+  /** Dated after today, when nothing can be completed yet. */
+  future: ImportActivity[];
+}
 
 function hasExactStart({ startedAt }: ImportActivity): boolean {
   return startedAt !== null && !isWallClockTime(startedAt);
@@ -59,11 +67,20 @@ function indexCompletedSessions(sessions: readonly Session[]): RecordingIndex<Se
   return index;
 }
 
-/** Sets `originalActivity` or `originalSession`, in place, on each duplicate in `activities`. */
-export function markDuplicates(
-  activities: readonly ImportActivity[],
-  sessions: readonly Session[],
-): void {
-  const matches = indexCompletedSessions(sessions).pairMatches(markCopies(activities));
-  for (const [activity, { session }] of matches) activity.originalSession = session;
+/** Lists the activities with their duplicates marked. It yields so that a caller can pause. */
+export function* checkActivities(
+  sources: readonly ActivitySource[],
+  sportChoices: ReadonlyMap<string, SportChoice>,
+  { sessions, today }: Pick<ImportTarget, 'sessions' | 'today'>,
+): Generator<void, CheckedActivities> {
+  const activities = listImportActivities(sources, sportChoices);
+  yield;
+  const importable = activities.filter(({ date }) => date <= today);
+  const originals = markCopies(importable);
+  yield;
+  const sessionIndex = indexCompletedSessions(sessions);
+  yield;
+  for (const [activity, { session }] of sessionIndex.pairMatches(originals))
+    activity.originalSession = session;
+  return { importable, future: activities.filter(({ date }) => date > today) };
 }
