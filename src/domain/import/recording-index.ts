@@ -11,8 +11,8 @@ function getIndexDay({ startTime, epochDay }: Recording): number {
   return startTime === null ? epochDay : Math.floor(startTime / MILLISECONDS_PER_DAY);
 }
 
-function getValueKey({ epochDay, startedAt, minutes }: Recording): string {
-  return `${startedAt ?? epochDay}/${minutes}`;
+function getValueKey({ epochDay, startedAt, kind, minutes, distanceMeters }: Recording): string {
+  return [startedAt ?? epochDay, kind, minutes, distanceMeters].join();
 }
 
 function appendValue<Key, Value>(lists: Map<Key, Value[]>, key: Key, value: Value): void {

@@ -4,8 +4,11 @@ import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import type { StartupStore } from '../../stores/startup-store';
 import { useStores } from '../../stores/store-context';
 import { Screen } from '../../ui/screen';
+import { SheetHost } from '../../ui/sheet-host';
 import { useTodayRefresh } from './use-today-refresh';
 
+// From iOS 26, a back swipe can start anywhere by default, which would take the week pager's swipe.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 const MODAL_ROUTES = [
   'event-editor',
   'session',
@@ -34,7 +37,7 @@ const HistoryGate = observer(function HistoryGate({
   useEffect(() => {
     if (!isHistoryLoaded) void startup.loadHistory();
   }, [isHistoryLoaded, startup]);
-  return isHistoryLoaded ? children : <Screen />;
+  return isHistoryLoaded ? <SheetHost>{children}</SheetHost> : <Screen />;
 });
 
 export function RootStack({ startup }: StartupProps): ReactNode {
@@ -47,7 +50,7 @@ export function RootStack({ startup }: StartupProps): ReactNode {
 
   return (
     <Stack
-      screenOptions={{ headerShown: false }}
+      screenOptions={SCREEN_OPTIONS}
       screenLayout={({ route, children }) =>
         route.name === 'index' ? children : <HistoryGate startup={startup}>{children}</HistoryGate>
       }
