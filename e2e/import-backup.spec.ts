@@ -39,10 +39,10 @@ test('imports, undoes, backs up, erases and restores, across restarts', async ({
   await expect(getText(page, 'Import undone')).toBeVisible();
   await expectLoggedCount(page, 0);
 
-  await pressButton(page, 'Import training');
+  await pressButton(page, /^Import training/);
   await importLog(page);
   await openApp(page, {}, '/settings');
-  const backup = await downloadFile(page, 'Back up now');
+  const backup = await downloadFile(page, /^Back up now/);
   await expect(getText(page, 'Last backup: Today')).toBeVisible();
 
   await pressButton(page, 'Erase all data');

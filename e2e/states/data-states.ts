@@ -59,8 +59,8 @@ async function startSlowImport(page: Page) {
 }
 
 async function previewEarlierBackup(page: Page) {
-  const backup = await downloadFile(page, 'Back up now');
-  await pressButton(page, 'Import training');
+  const backup = await downloadFile(page, /^Back up now/);
+  await pressButton(page, /^Import training/);
   await prepareImport([WEEK_LOG], importReviewed, createPress('Done'))(page);
   await pressButton(page, 'Restore from a backup');
   await chooseFiles(page, 'Choose backup file', [backup]);
@@ -82,6 +82,7 @@ const IMPORT_STATES: Omit<AppState, 'scenario'>[] = [
   },
   {
     name: 'import-left-out',
+    isMain: true,
     prepare: prepareImport([WEEK_LOG, ...UNREADABLE_FILES], (page) =>
       selectOption(page, /^Left out/),
     ),
@@ -91,12 +92,16 @@ const IMPORT_STATES: Omit<AppState, 'scenario'>[] = [
     isMain: true,
     prepare: prepareImport([AMBIGUOUS_LOG], createPress(/^Import \d/)),
   },
-  { name: 'import-sport-sheet', prepare: prepareImport([AMBIGUOUS_LOG], createPress(/^“Hyrox”/)) },
+  {
+    name: 'import-sport-sheet',
+    isMain: true,
+    prepare: prepareImport([AMBIGUOUS_LOG], createPress(/^“Hyrox”/)),
+  },
   { name: 'import-unreadable', isMain: true, prepare: prepareImport(UNREADABLE_FILES) },
   { name: 'import-result', isMain: true, prepare: prepareImport([WEEK_LOG], importReviewed) },
   {
     name: 'import-undo',
-    prepare: prepareImport([WEEK_LOG], importReviewed, createPress('Undo this import')),
+    prepare: prepareImport([WEEK_LOG], importReviewed, createPress(/^Undo this import/)),
   },
   {
     name: 'import-recent',
@@ -106,7 +111,7 @@ const IMPORT_STATES: Omit<AppState, 'scenario'>[] = [
       importReviewed,
       createPress('Done'),
       createPress('Settings'),
-      createPress('Import training'),
+      createPress(/^Import training/),
     ),
   },
 ];
@@ -115,14 +120,14 @@ export const DATA_STATES: AppState[] = [
   ...IMPORT_STATES.map((state) => ({ ...state, scenario: 'unlogged', path: '/import' })),
 
   { name: 'training-log', scenario: 'mixed-week', path: '/training-log', isMain: true },
-  { name: 'training-log-empty', scenario: 'empty', path: '/training-log' },
+  { name: 'training-log-empty', scenario: 'empty', path: '/training-log', isMain: true },
   { name: 'event-editor-recent-training', scenario: 'done', path: '/event-editor', isMain: true },
 
   {
     name: 'settings-backed-up',
     scenario: 'mid-taper',
     path: '/settings',
-    prepare: (page) => downloadFile(page, 'Back up now'),
+    prepare: (page) => downloadFile(page, /^Back up now/),
   },
   { name: 'restore-start', scenario: 'empty', path: '/restore' },
   {

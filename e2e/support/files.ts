@@ -22,7 +22,7 @@ export async function chooseFiles(page: Page, buttonName: string, files: Uploade
 }
 
 /** Presses `buttonName`, and returns the file that it shares. */
-export async function downloadFile(page: Page, buttonName: string): Promise<UploadedFile> {
+export async function downloadFile(page: Page, buttonName: RegExp): Promise<UploadedFile> {
   const downloadEvent = page.waitForEvent('download');
   await pressButton(page, buttonName);
   const download = await downloadEvent;

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { buildSession, TODAY } from '../../../test/support/builders';
 import { addDays } from '../dates/local-date';
 import type { Session } from '../model/session';

@@ -1,13 +1,14 @@
 import { toEpochDay, type LocalDate } from '../dates/local-date';
 import type { Session } from '../model/session';
 import type { ActivityKind } from '../model/sport';
+import { capitalizeText } from '../text/format-quantity';
 import type { ActivitySource, ParsedActivity } from './parsed-activity';
 import { toStoredStart, type Recording } from './recording';
 
 export type SportChoice = ActivityKind | 'leaveOut';
 
 /** A sport that the athlete must choose: for an unknown name, or for a file that names none. */
-export interface SportQuestion {
+interface SportQuestion {
   /** For an unknown name, this is also the id of its `SportMapping`. */
   key: string;
   sourceSport: string | null;
@@ -34,6 +35,12 @@ export interface ImportActivity extends Recording {
 
 export function isDuplicate(activity: ImportActivity): boolean {
   return activity.originalActivity !== null || activity.originalSession !== null;
+}
+
+/** Returns the file's name for the sport, as in `Stand up paddleboarding`, unless it says nothing. */
+export function getSourceSportLabel({ sourceSport }: ImportActivity): string | null {
+  if (sourceSport === null || sourceSport.toLowerCase() === 'other') return null;
+  return capitalizeText(sourceSport.replaceAll('_', ' '));
 }
 
 function getSportQuestion(

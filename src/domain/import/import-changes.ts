@@ -4,7 +4,7 @@ import type { ImportBatch, PriorSessionValues, SportMapping } from '../model/imp
 import type { Session } from '../model/session';
 import { createSession } from '../sessions/create-session';
 import { resolveRpe } from './estimate-rpe';
-import type { ImportActivity } from './import-activity';
+import { getSourceSportLabel, type ImportActivity } from './import-activity';
 import type { ImportPlan } from './plan-import';
 
 function toPriorValues(session: Session): PriorSessionValues {
@@ -32,7 +32,7 @@ function toImportedSession(
   const kind = activity.kind ?? 'other';
   const { rpe, source } = resolveRpe(activity, plannedSession, defaultRpe);
   // Cross-training has one title for every sport, so the sport's name is retained.
-  const description = kind === 'other' ? activity.sourceSport : null;
+  const description = kind === 'other' ? getSourceSportLabel(activity) : null;
   const session = plannedSession
     ? { ...plannedSession, updatedAt: context.now }
     : createSession({ eventId: null, date: activity.date, kind, description }, context);

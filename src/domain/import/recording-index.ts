@@ -1,3 +1,4 @@
+import { appendToGroup } from '../collections';
 import { computeMatchCost, MILLISECONDS_PER_DAY } from './compare-recordings';
 import { pairClosest } from './pair-closest';
 import type { Recording } from './recording';
@@ -15,12 +16,6 @@ function getValueKey({ epochDay, startedAt, kind, minutes, distanceMeters }: Rec
   return [startedAt ?? epochDay, kind, minutes, distanceMeters].join();
 }
 
-function appendValue<Key, Value>(lists: Map<Key, Value[]>, key: Key, value: Value): void {
-  const list = lists.get(key);
-  if (list) list.push(value);
-  else lists.set(key, [value]);
-}
-
 /** Finds the known recording that an activity repeats, in time independent of the index's size. */
 export class RecordingIndex<Known extends Recording> {
   private readonly byDay = new Map<number, Known[]>();
@@ -28,8 +23,8 @@ export class RecordingIndex<Known extends Recording> {
 
   addRecording(recording: Known): void {
     const day = getIndexDay(recording);
-    if (this.listDay(day).length < MAX_COMPARED_PER_DAY) appendValue(this.byDay, day, recording);
-    else appendValue(this.overflowByValue, getValueKey(recording), recording);
+    if (this.listDay(day).length < MAX_COMPARED_PER_DAY) appendToGroup(this.byDay, day, recording);
+    else appendToGroup(this.overflowByValue, getValueKey(recording), recording);
   }
 
   findMatch(activity: Recording): Known | undefined {

@@ -26,7 +26,7 @@ test.each([
 ])('%s shares %s', async (label, name, mimeType) => {
   const { dependencies } = await openSettings();
 
-  await pressButton(label);
+  await pressButton(new RegExp(`^${label}`));
 
   expect(dependencies.shareFile.mock.calls).toMatchObject([[{ name, mimeType }]]);
 });
@@ -35,7 +35,7 @@ test('shows when the last backup was made', async () => {
   await openSettings();
   expect(screen.getByText('No backup yet')).toBeOnTheScreen();
 
-  await pressButton('Back up now');
+  await pressButton(/^Back up now/);
 
   expect(screen.getByText('Last backup: Today')).toBeOnTheScreen();
 });
@@ -44,7 +44,7 @@ test('says so when a backup cannot be shared', async () => {
   const { dependencies } = await openSettings();
   dependencies.shareFile.mockRejectedValue(new Error('no space left on device'));
 
-  await pressButton('Back up now');
+  await pressButton(/^Back up now/);
 
   expect(screen.getByText('Couldn’t finish the export')).toBeOnTheScreen();
 });

@@ -1,3 +1,3 @@
 export { BackupCard } from './backup-card';
 export { ExportCard } from './export-card';
-export { useExports } from './use-exports';
+export { useCalendarExport } from './use-exports';

@@ -76,7 +76,7 @@ export function RestoreScreen(): ReactNode {
     closeEditor(goToEvents);
   }
 
-  const header = <ModalHeader title="Restore a backup" />;
+  const header = <ModalHeader title="Restore" />;
   if (backup) {
     return (
       <FormScreen

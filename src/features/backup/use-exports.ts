@@ -36,3 +36,7 @@ export function useExports(): Exports {
       runExport(() => backup.createCalendarFile(eventId).then(shareFile)),
   };
 }
+
+export function useCalendarExport(): Exports['exportCalendar'] {
+  return useExports().exportCalendar;
+}

@@ -95,7 +95,7 @@ test('imports only once the unit, the date order and the sport are answered', as
 test('applies the chosen effort only where none is recorded', async () => {
   const { listCompleted } = await openImport([TWO_ROWS]);
 
-  await pressButton('Effort when not recorded');
+  await pressButton(/^Effort when not recorded/);
   await selectOption('RPE 7 hard');
   await pressButton('Import 2 activities');
 
@@ -109,7 +109,7 @@ test('ticks every walk with one switch', async () => {
   await openImport([buildLogFile('2027-05-03,Walk,45', '2027-05-04,Hike,90')]);
   expect(screen.getByRole('button', { name: 'Nothing new to import' })).toBeDisabled();
 
-  await toggleSwitch('Include walks and the like');
+  await toggleSwitch(/^Include walks and the like/);
 
   expect(screen.getByRole('button', { name: 'Import 2 activities' })).toBeEnabled();
 });

@@ -18,6 +18,7 @@ interface ResultScreenProps {
 }
 
 function describeResult({ importedCount, enrichedCount }: ImportResult): string {
+  if (importedCount + enrichedCount === 0) return 'All of it was already in your log.';
   return [
     importedCount > 0 && 'Your plan, fitness and forecast now include this training.',
     enrichedCount > 0 &&
@@ -40,7 +41,7 @@ export function ResultScreen({ result, onUndone }: ResultScreenProps): ReactNode
         <ListRow
           label="See your training log"
           icon="history"
-          onPress={() => router.replace('/training-log')}
+          onPress={() => router.dismissTo('/training-log')}
         />
         <Divider />
         <ListRow

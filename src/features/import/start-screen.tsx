@@ -23,8 +23,7 @@ function IntroCard(): ReactNode {
       <Column gap="xs">
         <Text variant="title">Don’t type it twice</Text>
         <Text color="textSecondary">
-          Bring in what you’ve recorded. It ticks off your plan and sharpens your forecast, and you
-          check it all before it’s saved.
+          What you’ve recorded ticks off your plan and sharpens your forecast.
         </Text>
       </Column>
       <Row>
@@ -51,8 +50,8 @@ export function StartScreen({ refusedFiles, onChooseFiles }: StartScreenProps): 
       <RecentImportsCard />
       <FileHelpCard />
       <Text variant="caption" align="center">
-        FIT, TCX, GPX and CSV files, also zipped. Up to 10 MB for a FIT file, 30 MB for any other,
-        and 50,000 activities at a time.
+        FIT, TCX, GPX or CSV, also zipped. Up to 10 MB a FIT file, 30 MB any other, and 50,000
+        activities at once.
       </Text>
     </FormScreen>
   );

@@ -47,8 +47,8 @@ export const SummaryCard = observer(function SummaryCard({
       </Column>
       <Divider />
       <Row isSpread isWrapping align="flex-start" style={{ columnGap: SPACING.lg }}>
-        <Stat label="On your plan" value={formatInteger(plannedCount)} />
-        <Stat label="As history" value={formatInteger(importedCount - plannedCount)} />
+        <Stat label="Planned" value={formatInteger(plannedCount)} />
+        <Stat label="History" value={formatInteger(importedCount - plannedCount)} />
         <Stat label="Duplicates" value={formatInteger(duplicateCount)} />
       </Row>
     </InverseCard>

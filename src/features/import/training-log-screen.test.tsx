@@ -64,7 +64,7 @@ describe('the event editor', () => {
   test('fills in every logged sport from the last 6 weeks', async () => {
     await openEditorWithHistory();
 
-    await pressButton('Use my last 6 weeks');
+    await pressButton(/^Use my last 6 weeks/);
 
     expect(screen.getByLabelText('Run per week')).toHaveDisplayValue('1h 40');
     expect(screen.getByLabelText('Swim per week')).toHaveDisplayValue('1h 00');
@@ -74,7 +74,7 @@ describe('the event editor', () => {
     await openEditorWithHistory();
     await toggleCheckbox('Run');
 
-    await pressButton('Use my last 6 weeks');
+    await pressButton(/^Use my last 6 weeks/);
 
     expect(screen.getByLabelText('Run per week')).toHaveDisplayValue('1h 40');
     expect(screen.queryByLabelText('Swim per week')).toBeNull();

@@ -25,7 +25,7 @@ export interface ParseOptions {
   onProgress?: (fraction: number) => void;
 }
 
-export interface SkippedRow {
+interface SkippedRow {
   /** 1-based: the spreadsheet row of a CSV, else the position of the activity or zip entry. */
   rowNumber: number;
   /** A sentence for the athlete. */

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { strToU8 } from 'fflate';
 import versionOne from '../../../test/fixtures/backup-v1.json';
 import { openTestStores } from '../../../test/support/test-stores';

@@ -80,6 +80,7 @@ const RecentTrainingOffer = observer(function RecentTrainingOffer({
       label={`Use my last ${weekCount === 1 ? 'week' : formatQuantity(weekCount, 'week')}`}
       detail={offers
         .map(({ sport, weeklyMinutes }) => `${KIND_LABELS[sport]} ${weeklyMinutes}`)
+        .map((text) => text.replaceAll(' ', '\u00a0'))
         .join(' · ')}
       icon="history"
       color="accent"

@@ -6,24 +6,22 @@ import { LIMITS } from '../../../domain/model/limits';
 import { listSteps } from '../../../domain/numbers';
 import { formatRpe } from '../../../domain/text/session-labels';
 import type { ImportReview } from '../../../stores/import-review';
+import { MenuSheet } from '../../../ui/action-list';
 import { Card } from '../../../ui/card';
 import { SwitchRow } from '../../../ui/fields/toggle-rows';
 import { Divider } from '../../../ui/layout';
 import { ListRow } from '../../../ui/list-row';
+import { useSetSheet } from '../../../ui/sheet-host';
 import { formatActivityCount } from '../import-text';
-import type { ChoiceSheet } from './choice-sheet';
 
 const DEFAULT_RPE_LABEL = 'Effort when not recorded';
 
 interface OptionsCardProps {
   review: ImportReview;
-  onOpenSheet: (sheet: ChoiceSheet) => void;
 }
 
-export const OptionsCard = observer(function OptionsCard({
-  review,
-  onOpenSheet,
-}: OptionsCardProps): ReactNode {
+export const OptionsCard = observer(function OptionsCard({ review }: OptionsCardProps): ReactNode {
+  const setSheet = useSetSheet();
   const { source, plan, defaultRpe } = review;
   const lightCount = source.activities.importable.filter(
     (activity) => activity.isLight && !isDuplicate(activity),
@@ -34,14 +32,16 @@ export const OptionsCard = observer(function OptionsCard({
   );
 
   function openRpeSheet(): void {
-    onOpenSheet({
-      title: DEFAULT_RPE_LABEL,
-      actions: listSteps(LIMITS.rpe).map((rpe) => ({
-        label: formatRpe(rpe),
-        isSelected: rpe === defaultRpe,
-        onPress: () => review.setDefaultRpe(rpe),
-      })),
-    });
+    setSheet(
+      <MenuSheet
+        title={DEFAULT_RPE_LABEL}
+        actions={listSteps(LIMITS.rpe).map((rpe) => ({
+          label: formatRpe(rpe),
+          isSelected: rpe === defaultRpe,
+          onPress: () => review.setDefaultRpe(rpe),
+        }))}
+      />,
+    );
   }
 
   if (lightCount === 0 && !isDefaultUsed) return null;

@@ -1,11 +1,15 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { resolveRpe } from '../../../domain/import/estimate-rpe';
-import { isDuplicate, type ImportActivity } from '../../../domain/import/import-activity';
+import {
+  getSourceSportLabel,
+  isDuplicate,
+  type ImportActivity,
+} from '../../../domain/import/import-activity';
 import { isSelected, type ImportPlan } from '../../../domain/import/plan-import';
 import { formatDistance, getDisplayUnit } from '../../../domain/text/distance';
 import { formatRelativeDate } from '../../../domain/text/format-date';
-import { capitalizeText, formatDuration } from '../../../domain/text/format-quantity';
+import { formatDuration } from '../../../domain/text/format-quantity';
 import { formatRpe, getSessionTitle, KIND_LABELS } from '../../../domain/text/session-labels';
 import type { ImportReview } from '../../../stores/import-review';
 import { useStores } from '../../../stores/store-context';
@@ -16,10 +20,10 @@ import { SPACING } from '../../../ui/theme/metrics';
 import { ActivityCard } from './activity-card';
 import type { LeftOutEntry } from './review-lists';
 
-function getSportLabel({ kind, sourceSport }: ImportActivity): string {
+function getSportLabel(activity: ImportActivity): string {
+  const { kind } = activity;
   if (kind !== null && kind !== 'other') return KIND_LABELS[kind];
-  if (sourceSport !== null) return capitalizeText(sourceSport.replaceAll('_', ' '));
-  return kind === null ? 'Activity' : KIND_LABELS[kind];
+  return getSourceSportLabel(activity) ?? (kind === null ? 'Activity' : KIND_LABELS[kind]);
 }
 
 function describeOutcome(activity: ImportActivity, plan: ImportPlan, isChecked: boolean): string {

@@ -7,17 +7,14 @@ import { useDependencies } from '../../../dependencies';
 import type { ImportActivity } from '../../../domain/import/import-activity';
 import { formatInteger } from '../../../domain/text/format-quantity';
 import type { ImportReview } from '../../../stores/import-review';
-import { ActionList } from '../../../ui/action-list';
 import { Chips } from '../../../ui/fields/chips';
 import { Column } from '../../../ui/layout';
 import { Screen, useContentPadding } from '../../../ui/screen';
-import { Sheet } from '../../../ui/sheet';
 import { Text } from '../../../ui/text';
 import { SPACING } from '../../../ui/theme/metrics';
 import { RefusedFilesNotice } from '../refused-files-notice';
 import { SummaryCard } from '../summary-card';
 import { AmbiguityCard } from './ambiguity-card';
-import type { ChoiceSheet } from './choice-sheet';
 import { OptionsCard } from './options-card';
 import { ReviewFooter } from './review-footer';
 import { buildReviewLists, type LeftOutEntry, type ReviewLists } from './review-lists';
@@ -48,7 +45,6 @@ export const ReviewScreen = observer(function ReviewScreen({
   const listRef = useRef<FlashListRef<ListItem>>(null);
   const [chosenListName, setChosenListName] = useState<keyof ReviewLists>('new');
   const [shouldShowErrors, setShouldShowErrors] = useState(false);
-  const [sheet, setSheet] = useState<ChoiceSheet | null>(null);
 
   const lists = useMemo(() => buildReviewLists(files, activities), [files, activities]);
   const listOptions = LIST_OPTIONS.filter(({ value }) => lists[value].length > 0).map(
@@ -69,7 +65,7 @@ export const ReviewScreen = observer(function ReviewScreen({
   }
 
   return (
-    <Screen header={<ModalHeader title="Check your import" />}>
+    <Screen header={<ModalHeader title="Review import" />}>
       <FlashList<ListItem>
         ref={listRef}
         data={lists[listName]}
@@ -88,15 +84,11 @@ export const ReviewScreen = observer(function ReviewScreen({
               {() => <SummaryCard summary={review.summary} outcome="to import" />}
             </Observer>
             <AmbiguityCard source={source} shouldShowErrors={shouldShowErrors} />
-            <SportsCard
-              review={review}
-              shouldShowErrors={shouldShowErrors}
-              onOpenSheet={setSheet}
-            />
+            <SportsCard review={review} shouldShowErrors={shouldShowErrors} />
             {refusedFiles.length > 0 && (
               <RefusedFilesNotice files={refusedFiles} message="You can import the rest." />
             )}
-            <OptionsCard review={review} onOpenSheet={setSheet} />
+            <OptionsCard review={review} />
             {listOptions.length > 1 && (
               <Chips
                 label="Show"
@@ -119,11 +111,6 @@ export const ReviewScreen = observer(function ReviewScreen({
         shouldShowErrors={shouldShowErrors}
         onSubmit={() => runWrite(submitReview)}
       />
-      {sheet && (
-        <Sheet title={sheet.title} onClosed={() => setSheet(null)}>
-          <ActionList actions={sheet.actions} />
-        </Sheet>
-      )}
     </Screen>
   );
 });

@@ -5,12 +5,13 @@ import type { SportChoice } from '../../../domain/import/import-activity';
 import type { SportGroup } from '../../../domain/import/sport-groups';
 import { ACTIVITY_KINDS } from '../../../domain/model/sport';
 import type { ImportReview } from '../../../stores/import-review';
+import { MenuSheet } from '../../../ui/action-list';
 import { Card } from '../../../ui/card';
 import type { ChipOption } from '../../../ui/fields/chips';
 import { SelectField } from '../../../ui/fields/select-field';
+import { useSetSheet } from '../../../ui/sheet-host';
 import { Text } from '../../../ui/text';
 import { formatActivityCount } from '../import-text';
-import type { ChoiceSheet } from './choice-sheet';
 
 const SPORT_OPTIONS: ChipOption<SportChoice>[] = [
   ...toKindOptions(ACTIVITY_KINDS),
@@ -25,23 +26,25 @@ function describeSubject({ subject }: SportGroup): string {
 interface SportsCardProps {
   review: ImportReview;
   shouldShowErrors: boolean;
-  onOpenSheet: (sheet: ChoiceSheet) => void;
 }
 
 export const SportsCard = observer(function SportsCard({
   review,
   shouldShowErrors,
-  onOpenSheet,
 }: SportsCardProps): ReactNode {
+  const setSheet = useSetSheet();
+
   function openSportSheet(group: SportGroup): void {
-    onOpenSheet({
-      title: describeSubject(group),
-      actions: SPORT_OPTIONS.map(({ value, ...option }) => ({
-        ...option,
-        isSelected: value === group.choice,
-        onPress: () => void review.chooseSport(group.questionKeys, value),
-      })),
-    });
+    setSheet(
+      <MenuSheet
+        title={describeSubject(group)}
+        actions={SPORT_OPTIONS.map(({ value, ...option }) => ({
+          ...option,
+          isSelected: value === group.choice,
+          onPress: () => void review.chooseSport(group.questionKeys, value),
+        }))}
+      />,
+    );
   }
 
   const groups = review.sportGroups;
