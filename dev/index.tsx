@@ -5,10 +5,12 @@ import { nativeDependencies } from '../src/platform/native-dependencies';
 import { registerApp } from '../src/register-app';
 import { applyPreviewFontScale, createBrowserDependencies } from './browser/browser-dependencies';
 import { DialogHost } from './browser/dialog-stub';
+import { nameSheetDialogs } from './browser/name-sheet-dialogs';
 
 if (Platform.OS === 'web') {
   const parameters = new URLSearchParams(window.location.search);
   applyPreviewFontScale(Number(parameters.get('fontScale') ?? 1));
+  nameSheetDialogs();
   registerApp(createBrowserDependencies(parameters), <DialogHost />);
 } else {
   registerApp(nativeDependencies);

@@ -3,6 +3,8 @@ import { APP_STATES } from './states';
 import { openState } from './support/app-state';
 import { expect, test } from './support/fixtures';
 
+const DARK_TEXT_COLOR = /rgb\((242, 244, 247|154, 164, 178)\)/;
+
 async function listSeriousFindings(page) {
   const { violations } = await page.evaluate(() => window.axe.run({ resultTypes: ['violations'] }));
   return violations
@@ -17,7 +19,7 @@ for (const state of APP_STATES) {
     const lightFindings = await listSeriousFindings(page);
 
     await page.emulateMedia({ colorScheme: 'dark' });
-    await expect(page.locator('body')).toHaveCSS('background-color', 'rgb(11, 14, 18)');
+    await expect(page.locator('h1, [role="heading"]').first()).toHaveCSS('color', DARK_TEXT_COLOR);
 
     expect([...lightFindings, ...(await listSeriousFindings(page))]).toEqual([]);
   });

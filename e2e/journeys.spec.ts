@@ -47,7 +47,7 @@ test('a first marathon, from an empty app to the review', async ({ page }) => {
   await fillField(page, 'Actual duration', '4:12');
   await fillField(page, 'Distance (km)', '42,2');
   await pressButton(page, 'Save session');
-  await expect(getControl(page, /^Run, 4h 12 .*42\.2 km/)).toBeVisible();
+  await expect(getControl(page, /^Run, Unplanned, 4h 12 .*42\.2 km/)).toBeVisible();
 
   await reopenOn(page, '2027-04-19');
   await reviewRace(page, '4:12:05', 'Good');

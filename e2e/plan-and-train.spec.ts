@@ -51,7 +51,7 @@ test('an athlete plans, logs and adjusts, and finds it all after a reload', asyn
   await openActiveEvent(page);
   await openTab(page, 'Plan');
   await expect(getControl(page, /^Load 420 of/, 'group')).toBeVisible();
-  await expect(getControl(page, /^Long run, 1h 50 .*−20%/)).toBeVisible();
+  await expect(getControl(page, /^Long run, −20%, 1h 50/)).toBeVisible();
 
   await openTab(page, 'Today');
   await pressButton(page, 'Event menu');

@@ -66,7 +66,7 @@ test('check 2, create and generate: plans every day, an opener and a race week w
   await fillRunAndBikeEvent();
   await pressButton('Create plan');
 
-  expect(screen.getByRole('tab', { name: 'Today' })).toBeSelected();
+  expect(screen.getByLabelText('Today')).toBeSelected();
   expect(screen.getByLabelText('21 days to go')).toBeOnTheScreen();
   const sessions = connection.queryRows('select * from sessions order by date, kind');
   expect([...new Set(sessions.map(({ date }) => date))]).toEqual(

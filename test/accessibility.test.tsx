@@ -81,7 +81,7 @@ describe.each(SCREENS)('$name', ({ prepare, ...options }) => {
     const pressables = listPressables().map(({ props }) => {
       const { minHeight = 0, height = 0 } = StyleSheet.flatten(props.style) ?? {};
       return {
-        role: props.role,
+        role: props.role ?? props.accessibilityRole,
         label: props.accessibilityLabel ?? props['aria-label'],
         height: Math.max(minHeight, height),
       };

@@ -123,7 +123,7 @@ export const EDITOR_STATES: AppState[] = [
   {
     name: 'session-skipped',
     scenario: 'mixed-week',
-    prepare: prepareTab('Plan', createPress(/Skipped$/)),
+    prepare: prepareTab('Plan', createPress(/, Skipped, /)),
   },
   {
     name: 'session-recovery',
@@ -153,7 +153,7 @@ export const EDITOR_STATES: AppState[] = [
     name: 'check-in-earlier',
     scenario: 'mid-taper',
     path: '/check-in-history',
-    prepare: createPress(/^Wed,? 26 May/),
+    prepare: createPress(/Wed,? 26 May/),
   },
 
   {

@@ -73,7 +73,7 @@ export const SCREEN_STATES: AppState[] = [
     scenario,
     prepare: openActiveEvent,
   })),
-  { name: 'dashboard-not-active', scenario: 'mid-taper', prepare: createPress(/^Harbour Swim/) },
+  { name: 'dashboard-not-active', scenario: 'mid-taper', prepare: createPress(/Harbour Swim/) },
   {
     name: 'dashboard-menu',
     scenario: 'mid-taper',

@@ -66,7 +66,7 @@ export function SessionRow({
   return (
     <Row style={{ gap: 0, marginRight: -10 }}>
       <Touchable
-        label={[title, detail, tag?.label, outline, isCompleted && 'Completed']
+        label={[title, tag?.label, detail, outline, isCompleted && 'Completed']
           .filter(Boolean)
           .join(', ')}
         onPress={onPress}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useDependencies } from '../dependencies';
+import type { Undo } from '../domain/model/undo';
 import { Button } from '../ui/button';
 import { FieldError } from '../ui/fields/field-error';
 import { useCloseSheet } from '../ui/sheet';
@@ -9,7 +10,7 @@ interface SheetSubmitProps {
   label: string;
   successMessage: string;
   isDisabled?: boolean;
-  write: () => Promise<() => Promise<boolean>>;
+  write: () => Promise<Undo>;
 }
 
 /** Writes once, closes the sheet and offers Undo. A sheet can cover toasts, so it shows a failure too. */

@@ -3,7 +3,8 @@ import { getAdvice } from '../domain/advice/get-advice';
 import { addDays } from '../domain/dates/local-date';
 import type { AdviceResponse } from '../domain/model/advice-response';
 import type { CheckInStore } from './check-in-store';
-import type { DataStore, Undo } from './data-store';
+import type { Undo } from '../domain/model/undo';
+import type { DataStore } from './data-store';
 import type { EventModel } from './event-model';
 
 export class AdviceStore {

@@ -7,7 +7,8 @@ import {
 } from '../domain/dates/local-date';
 import type { CheckIn, CheckInDraft } from '../domain/model/check-in';
 import { deleteCheckIn, saveCheckIn } from '../domain/readiness/check-in-changes';
-import type { DataStore, Undo } from './data-store';
+import type { Undo } from '../domain/model/undo';
+import type { DataStore } from './data-store';
 
 export class CheckInStore {
   constructor(private readonly data: DataStore) {

@@ -1,15 +1,15 @@
 import { makeAutoObservable } from 'mobx';
-import { toLocalDate, type LocalDate } from '../domain/dates/local-date';
+import { toCurrentZoneDate, type LocalDate } from '../domain/dates/local-date';
 
 export class ClockStore {
   today: LocalDate;
 
   constructor(readonly getNow: () => Date) {
-    this.today = toLocalDate(getNow());
+    this.today = toCurrentZoneDate(getNow());
     makeAutoObservable(this, { getNow: false });
   }
 
   refreshToday(): void {
-    this.today = toLocalDate(this.getNow());
+    this.today = toCurrentZoneDate(this.getNow());
   }
 }

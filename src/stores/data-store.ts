@@ -14,13 +14,11 @@ import {
   type TableName,
   type WriteContext,
 } from '../domain/model/change-set';
+import type { Undo } from '../domain/model/undo';
 import type { ClockStore } from './clock-store';
 import { RecordTable } from './record-table';
 
 type Tables = { readonly [Name in TableName]: RecordTable<Records[Name]> };
-
-/** Reverts a write. Resolves to false, and changes nothing, when another write has followed it. */
-export type Undo = () => Promise<boolean>;
 
 /** Mirrors the database in observable tables, and is the only path that writes to it. */
 export class DataStore {

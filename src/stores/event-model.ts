@@ -157,8 +157,9 @@ export class EventModel {
     return this.computeForecast(this.pendingSessions);
   }
 
-  /** The forecast for race morning, or its actual value once the event is done. */
+  /** The forecast for race morning, or its actual value once the event is done. Null if unreliable. */
   get raceFreshness(): number | null {
+    if (this.isDone && !this.taperOutcome.isLogged) return null;
     const { eventDate } = this.event;
     const points = this.isDone
       ? this.computeFitnessPoints({ startDate: eventDate, endDate: eventDate })
@@ -167,12 +168,12 @@ export class EventModel {
   }
 
   get taperOutcome(): TaperOutcome {
-    const { fitness, sessions, checkIns } = this.stores;
-    return computeTaperOutcome(this.event, {
-      history: fitness.history,
-      sessionsByDate: sessions.byDate,
-      raceCheckIn: checkIns.byDate.get(this.event.eventDate),
-    });
+    const { sessions, checkIns } = this.stores;
+    return computeTaperOutcome(
+      this.event,
+      sessions.byDate,
+      checkIns.byDate.get(this.event.eventDate),
+    );
   }
 
   computeFitnessPoints(range: DateRange): FitnessPoint[] {

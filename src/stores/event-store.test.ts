@@ -157,7 +157,7 @@ describe('several events', () => {
     expect(stores.events.all.filter(({ isActive }) => isActive)).toMatchObject([{ id: event.id }]);
   });
 
-  test('makes room in the plan for a race inside it', async () => {
+  test('clears the day of a race inside the plan', async () => {
     const { model, createEvent } = await openWithEvent();
 
     await createEvent({ eventDate: LONG_RUN_DATE }, false);
@@ -213,6 +213,10 @@ describe('several events', () => {
       baselines: buildBaselines({ run: 900 }),
     });
     setToday('2027-06-07');
+    await stores.sessions.logSessions(
+      eventId,
+      new Map(model.loggingStatus.unloggedSessions.map(({ id }) => [id, 'skipped'])),
+    );
 
     await stores.events.saveReview(eventId, { resultText: null, raceRating: 'best' });
 
@@ -241,4 +245,85 @@ describe('deleting', () => {
 
     expect(stores.notes.listEntries(null)).toMatchObject([{ text: 'Calf tight', eventId: null }]);
   });
+});
+
+describe('overlapping plans', () => {
+  const TRIATHLON = {
+    baselines: buildBaselines({ swim: 150, bike: 420, run: 240 }),
+    eventDate: '2027-06-27',
+  };
+
+  async function followPlanUntil({ stores, model, setToday }, date) {
+    setToday(date);
+    await stores.sessions.logSessions(
+      model.event.id,
+      new Map(model.loggingStatus.unloggedSessions.map(({ id }) => [id, 'completed'])),
+    );
+  }
+
+  test.each([true, false])(
+    'an inactive event with base days %s leaves the followed plan’s forecast alone',
+    async (shouldIncludeBaseDays) => {
+      const context = await openWithEvent();
+      const { raceFreshness } = context.model;
+      await context.createEvent({ ...TRIATHLON, shouldIncludeBaseDays }, false);
+
+      await followPlanUntil(context, '2027-06-01');
+
+      expect(context.model.raceFreshness).toBeCloseTo(raceFreshness, 6);
+    },
+  );
+
+  test('activating the next event leaves the past race’s freshness alone', async () => {
+    const context = await openWithEvent();
+    const { raceFreshness } = context.model;
+    const next = await context.createEvent(TRIATHLON, false);
+    await followPlanUntil(context, '2027-06-07');
+
+    await context.stores.events.activateEvent(next.event.id);
+
+    expect(context.model.raceFreshness).toBeCloseTo(raceFreshness, 6);
+  });
+});
+
+describe('after an adjustment', () => {
+  async function openAdjusted() {
+    const context = await openWithEvent();
+    await context.stores.sessions.adjustWorkload(context.eventId, {
+      range: { startDate: TODAY, endDate: '2027-06-05' },
+      changePct: -10,
+      sport: null,
+    });
+    return context;
+  }
+
+  test('a race inside the plan still clears its day', async () => {
+    const { model, createEvent } = await openAdjusted();
+
+    await createEvent({ eventDate: LONG_RUN_DATE }, false);
+
+    expect(model.listDaySessions(LONG_RUN_DATE)).toEqual([]);
+  });
+
+  test.each(['2027-05-24', '2027-07-04'])(
+    'the opener moves with a race date changed to %s',
+    async (eventDate) => {
+      const { model, updateEvent } = await openAdjusted();
+
+      await updateEvent({ eventDate });
+
+      expect(model.sessions.filter(({ workoutType }) => workoutType === 'opener')).toMatchObject([
+        { date: addDays(eventDate, -1) },
+      ]);
+    },
+  );
+});
+
+test('a race whose last week is unlogged has no race-morning freshness and sets no target', async () => {
+  const { stores, model, eventId, setToday } = await openWithEvent();
+  setToday('2027-06-07');
+
+  await stores.events.saveReview(eventId, { resultText: null, raceRating: 'best' });
+
+  expect([model.raceFreshness, stores.fitness.targetFreshness]).toEqual([null, null]);
 });

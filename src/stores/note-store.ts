@@ -1,6 +1,7 @@
 import type { NoteDraft, NoteTag, RecoveryNote } from '../domain/model/recovery-note';
 import { listNoteEntries, type NoteEntry } from '../domain/notes/note-entries';
-import type { DataStore, Undo } from './data-store';
+import type { Undo } from '../domain/model/undo';
+import type { DataStore } from './data-store';
 
 export class NoteStore {
   constructor(private readonly data: DataStore) {}

@@ -125,3 +125,25 @@ test.each([true, false])(
     expect(model.raceFreshness).toBeCloseTo(raceFreshness, 9);
   },
 );
+
+test('passes a recovery day’s description to the session that replaces it', async () => {
+  const { sessions, model, longRun } = await openWithPlan();
+  await sessions.editSession(model.listDaySessions(REST_DATE)[0].id, {
+    description: 'Physio 17:00',
+  });
+
+  await sessions.editSession(longRun.id, { date: REST_DATE });
+
+  expect(model.listDaySessions(REST_DATE)).toMatchObject([
+    { kind: 'run', description: 'Physio 17:00' },
+  ]);
+});
+
+test('leaves a day emptied by a deletion empty through a regeneration', async () => {
+  const { stores, model, longRun, listKinds } = await openWithPlan();
+  await stores.sessions.deleteSession(longRun.id);
+
+  await stores.events.updateEvent(model.event.id, model.event, 'keepEdits');
+
+  expect(listKinds(LONG_RUN_DATE)).toEqual(['recovery']);
+});

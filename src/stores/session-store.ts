@@ -19,7 +19,8 @@ import {
   type SessionDraft,
 } from '../domain/sessions/edit-session';
 import { reconcileRecoveryDays } from '../domain/sessions/recovery-days';
-import type { DataStore, Undo } from './data-store';
+import type { Undo } from '../domain/model/undo';
+import type { DataStore } from './data-store';
 import type { EventStore } from './event-store';
 
 export class SessionStore {
@@ -47,10 +48,10 @@ export class SessionStore {
     return listDates(range).flatMap((date) => byDate.get(date) ?? []);
   }
 
-  /** A Done event's sessions are read-only. History is always editable. */
-  isReadOnly(eventId: string | null, today: LocalDate): boolean {
+  /** A Done event's plan is read-only. History, and what was logged on race day, stay editable. */
+  isReadOnly({ eventId, date }: Session, today: LocalDate): boolean {
     const event = this.events.findEvent(eventId);
-    return event !== undefined && isEventDone(event, today);
+    return event !== undefined && isEventDone(event, today) && date < event.eventDate;
   }
 
   addSession(eventId: string | null, draft: SessionDraft): Promise<Undo> {

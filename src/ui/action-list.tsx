@@ -4,7 +4,7 @@ import { Icon } from './icon';
 import type { IconName } from './icons';
 import { Divider } from './layout';
 import { ListRow } from './list-row';
-import { useCloseSheet } from './sheet';
+import { Sheet, useCloseSheet } from './sheet';
 
 export interface SheetAction {
   label: string;
@@ -39,5 +39,19 @@ export function ActionList({ actions }: { actions: readonly SheetAction[] }): Re
         </Fragment>
       ))}
     </Card>
+  );
+}
+
+export function MenuSheet({
+  title,
+  actions,
+}: {
+  title: string;
+  actions: readonly SheetAction[];
+}): ReactNode {
+  return (
+    <Sheet title={title}>
+      <ActionList actions={actions} />
+    </Sheet>
   );
 }

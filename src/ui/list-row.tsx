@@ -21,9 +21,9 @@ interface ListRowProps extends Pick<
 export function ListRow({ icon, detail, color, accessory, ...props }: ListRowProps): ReactNode {
   return (
     <Touchable
-      accessibilityHint={detail}
       style={{ minHeight: 54, paddingVertical: SPACING.sm }}
       {...props}
+      label={detail === undefined ? props.label : `${props.label}, ${detail}`}
     >
       <Row gap="md">
         {icon && <Icon name={icon} color={color ?? 'textSecondary'} />}

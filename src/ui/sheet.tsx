@@ -11,6 +11,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
 import { Row } from './layout';
+import { useSetSheet } from './sheet-host';
 import { Text } from './text';
 import { SPACING } from './theme/metrics';
 import { usePalette } from './theme/palette-context';
@@ -30,17 +31,19 @@ interface SheetProps extends PropsWithChildren {
   title: string;
   /** Stays visible while the content scrolls. */
   footer?: ReactNode;
-  /** The owner unmounts the sheet here. */
-  onClosed: () => void;
+  /** Leaves room for the keyboard: a native sheet does not shrink its content. */
+  isTyping?: boolean;
 }
 
 const TOP_CLEARANCE = 56;
+const TYPING_HEIGHT_SHARE = 0.45;
 
-/** Opens when mounted. */
-export function Sheet({ title, footer, onClosed, children }: SheetProps): ReactNode {
+/** Show it with `useSetSheet`. It opens when mounted, and removes itself once closed. */
+export function Sheet({ title, footer, isTyping = false, children }: SheetProps): ReactNode {
   const { colors } = usePalette();
   const { height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
+  const setSheet = useSetSheet();
   const sheetRef = useRef<BottomSheetMethods>(null);
   const afterCloseRef = useRef<() => void>(undefined);
 
@@ -50,7 +53,7 @@ export function Sheet({ title, footer, onClosed, children }: SheetProps): ReactN
   }, []);
 
   function handleClose(): void {
-    onClosed();
+    setSheet(null);
     afterCloseRef.current?.();
   }
 
@@ -69,7 +72,9 @@ export function Sheet({ title, footer, onClosed, children }: SheetProps): ReactN
       <CloseSheetContext value={closeSheet}>
         <View
           style={{
-            maxHeight: height - insets.top - insets.bottom - TOP_CLEARANCE,
+            maxHeight: isTyping
+              ? height * TYPING_HEIGHT_SHARE
+              : height - insets.top - insets.bottom - TOP_CLEARANCE,
             paddingBottom: SPACING.lg,
           }}
         >

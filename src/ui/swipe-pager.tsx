@@ -13,15 +13,20 @@ import { MOTION_DURATION_MS } from './theme/metrics';
 interface SwipePagerProps extends PropsWithChildren {
   hasPrevious: boolean;
   hasNext: boolean;
-  onTurn: (direction: 1 | -1) => void;
+  onPageChange: (direction: 1 | -1) => void;
 }
 
-const TURN_DISTANCE = 64;
+const PAGE_CHANGE_DISTANCE = 64;
 const VELOCITY_WEIGHT = 0.15;
 const EDGE_RESISTANCE = 0.2;
 
 /** Drags the current page with the finger, then slides the next one in. One page is mounted. */
-export function SwipePager({ hasPrevious, hasNext, onTurn, children }: SwipePagerProps): ReactNode {
+export function SwipePager({
+  hasPrevious,
+  hasNext,
+  onPageChange,
+  children,
+}: SwipePagerProps): ReactNode {
   const { width } = useWindowDimensions();
   const offset = useSharedValue(0);
 
@@ -37,11 +42,11 @@ export function SwipePager({ hasPrevious, hasNext, onTurn, children }: SwipePage
       const distance = translationX + velocityX * VELOCITY_WEIGHT;
       const direction = distance < 0 ? 1 : -1;
       const hasPage = direction === 1 ? hasNext : hasPrevious;
-      if (!isCompleted || !hasPage || Math.abs(distance) < TURN_DISTANCE) {
+      if (!isCompleted || !hasPage || Math.abs(distance) < PAGE_CHANGE_DISTANCE) {
         offset.set(withTiming(0, { duration: MOTION_DURATION_MS }));
         return;
       }
-      scheduleOnRN(onTurn, direction);
+      scheduleOnRN(onPageChange, direction);
       offset.set(
         withSequence(
           withTiming(-direction * width, { duration: MOTION_DURATION_MS / 2 }),

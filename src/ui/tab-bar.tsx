@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
 import { Icon } from './icon';
@@ -19,6 +19,9 @@ interface TabBarProps {
   onSelect: (name: string) => void;
 }
 
+// iOS has no tab trait, and would read a tab as plain text.
+export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
 export function TabBar({ tabs, selectedName, onSelect }: TabBarProps): ReactNode {
   const { bottom } = useSafeAreaInsets();
   return (
@@ -29,7 +32,7 @@ export function TabBar({ tabs, selectedName, onSelect }: TabBarProps): ReactNode
         return (
           <Touchable
             key={name}
-            role="tab"
+            role={TAB_ROLE}
             label={label}
             aria-selected={isSelected}
             onPress={() => onSelect(name)}

@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
 import { toast, Toaster } from 'sonner-native';
 import { TextButton } from './button';
 import { Icon } from './icon';
@@ -78,12 +79,32 @@ export function showToast(content: ToastContent): void {
   });
 }
 
+/** The default iOS overlay is modal, which hides the app from VoiceOver while a toast shows. */
+function NonModalOverlay({ children }: PropsWithChildren): ReactNode {
+  return (
+    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
+      {children}
+    </FullWindowOverlay>
+  );
+}
+
+const OverlayWrapper = Platform.OS === 'ios' ? NonModalOverlay : undefined;
+
 export function ToastHost(): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
   return (
     <>
-      <Toaster position="bottom-center" offset={bottom + BOTTOM_CLEARANCE} />
-      <Toaster id="errors" position="top-center" offset={top + HEADER_CLEARANCE} />
+      <Toaster
+        ToasterOverlayWrapper={OverlayWrapper}
+        position="bottom-center"
+        offset={bottom + BOTTOM_CLEARANCE}
+      />
+      <Toaster
+        ToasterOverlayWrapper={OverlayWrapper}
+        id="errors"
+        position="top-center"
+        offset={top + HEADER_CLEARANCE}
+      />
     </>
   );
 }

@@ -3,6 +3,7 @@ import { TextInput } from 'react-native';
 import { buildScenario } from '../../dev/scenarios/open-scenario';
 import { DependenciesContext, type Dialog, type PickedFile } from '../../src/dependencies';
 import { toLocalNoon } from '../../src/domain/dates/local-date';
+import { TAB_ROLE } from '../../src/ui/tab-bar';
 import { createSequentialId, TODAY } from './builders';
 import { openMemoryConnection, type MemoryConnection } from './memory-connection';
 
@@ -91,8 +92,19 @@ export async function renderApp({
   };
 }
 
+/** A row's label continues with its detail, after a comma. */
+function findControl(role: string, name: Name) {
+  const [exactMatch] = screen.queryAllByRole(role, { name });
+  return (
+    exactMatch ??
+    screen.getAllByRole(role, {
+      name: typeof name === 'string' ? new RegExp(`^${name}, `) : name,
+    })[0]
+  );
+}
+
 async function pressElement(role: string, name: Name) {
-  await userEvent.press(screen.getAllByRole(role, { name })[0]);
+  await userEvent.press(findControl(role, name));
   await settleApp();
 }
 
@@ -100,11 +112,11 @@ export const pressButton = (name: Name) => pressElement('button', name);
 export const selectOption = (name: Name) => pressElement('radio', name);
 export const toggleCheckbox = (name: Name) => pressElement('checkbox', name);
 export const toggleSwitch = (name: Name) => pressElement('switch', name);
-export const openTab = (name: Name) => pressElement('tab', name);
+export const openTab = (name: Name) => pressElement(TAB_ROLE, name);
 export const openActiveEvent = () => pressButton(/Active · /);
 
 export async function longPressButton(name: Name) {
-  await userEvent.longPress(screen.getAllByRole('button', { name })[0]);
+  await userEvent.longPress(findControl('button', name));
   await settleApp();
 }
 

@@ -1,16 +1,21 @@
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { readField, stepField, type NumberField } from '../../domain/input/number-fields';
 import { Stepper, type StepperProps } from '../../ui/fields/stepper';
 
+// Android has no numbers-and-punctuation keyboard. Its numeric one takes `90`, `7.5` and `-10`.
+const PUNCTUATED_KEYBOARD = Platform.OS === 'android' ? 'numeric' : 'numbers-and-punctuation';
+
 export interface NumberStepperProps extends Omit<
   StepperProps,
-  'onStep' | 'onChangeText' | 'onBlur'
+  'onStep' | 'onChangeText' | 'onBlur' | 'onFocus'
 > {
   field: NumberField;
   value: string;
   /** The value that an empty field stands for, and that stepping starts from. */
   impliedValue?: number | null;
   onChange: (text: string) => void;
+  onFocusChange?: (isFocused: boolean) => void;
 }
 
 export function NumberStepper({
@@ -18,6 +23,7 @@ export function NumberStepper({
   value,
   impliedValue = null,
   onChange,
+  onFocusChange,
   ...props
 }: NumberStepperProps): ReactNode {
   function stepValue(direction: 1 | -1): void {
@@ -27,7 +33,8 @@ export function NumberStepper({
     );
   }
 
-  function reformatValue(): void {
+  function finishTyping(): void {
+    onFocusChange?.(false);
     const number = readField(field, value);
     if (number !== null && field.format(number) !== value) onChange(field.format(number));
   }
@@ -36,9 +43,10 @@ export function NumberStepper({
     <Stepper
       value={value}
       placeholder={impliedValue === null ? undefined : field.format(impliedValue)}
-      keyboardType={field.isDuration || field.min < 0 ? 'numbers-and-punctuation' : 'number-pad'}
+      keyboardType={field.isDuration || field.min < 0 ? PUNCTUATED_KEYBOARD : 'number-pad'}
       onChangeText={onChange}
-      onBlur={reformatValue}
+      onFocus={() => onFocusChange?.(true)}
+      onBlur={finishTyping}
       onStep={stepValue}
       {...props}
     />

@@ -79,3 +79,16 @@ export function listDates({ startDate, endDate }: DateRange): LocalDate[] {
   }
   return dates;
 }
+
+/**
+ * Like `toLocalDate`, but follows a time zone change while the app runs. Hermes caches the offset
+ * of `Date` until the process exits, whereas a new formatter reads the zone again.
+ */
+export function toCurrentZoneDate(instant: Date): LocalDate {
+  const formatter = new Intl.DateTimeFormat('en-US', {
+    year: 'numeric',
+    month: '2-digit',
+    day: '2-digit',
+  });
+  return formatter.format(instant).replace(/^(\d+)\/(\d+)\/(\d+)$/, '$3-$1-$2');
+}

@@ -1,3 +1,4 @@
+import { addDays } from '../dates/local-date';
 import type { AdviceResponse } from '../model/advice-response';
 import { listIds, mergeTableChanges, type ChangeSet, type WriteContext } from '../model/change-set';
 import {
@@ -8,8 +9,9 @@ import {
   type RaceEvent,
 } from '../model/event';
 import type { RecoveryNote } from '../model/recovery-note';
+import type { Session } from '../model/session';
 import { convertToHistory } from '../sessions/edit-session';
-import { regenerateSessions } from '../sessions/regenerate-sessions';
+import { canYieldToRace, regenerateSessions } from '../sessions/regenerate-sessions';
 import { replanAroundRace, type EventsState } from './replan-around-race';
 import { listOtherRaceDates, resolveEventFields } from './resolve-event';
 
@@ -79,6 +81,14 @@ export function updateEvent(
   };
   if (!shouldRegenerate) event.planStartDate = previous.planStartDate;
 
+  if (isDateChanged) Object.assign(event, { resultText: null, raceRating: null });
+
+  // The opener and the last two days belong to the race's date, so they move with it.
+  const isTiedToRaceDate = (session: Session): boolean =>
+    canYieldToRace(session) &&
+    (session.workoutType === 'opener' || session.date >= addDays(event.eventDate, -2));
+  const isEditReplaced = (session: Session): boolean =>
+    mode === 'replaceEdits' || (isDateChanged && isTiedToRaceDate(session));
   const baselineVolumes = toBaselineVolumes(event);
   const plan = { event, sessions, otherRaceDates: listOtherRaceDates(state.events, event.id) };
   const dateChange = { eventId: event.id, oldDate: previous.eventDate, newDate: event.eventDate };
@@ -91,9 +101,7 @@ export function updateEvent(
       ),
     },
     sessions: mergeTableChanges([
-      shouldRegenerate
-        ? regenerateSessions(plan, context, { shouldReplaceEdits: mode === 'replaceEdits' })
-        : {},
+      shouldRegenerate ? regenerateSessions(plan, context, { isEditReplaced }) : {},
       isDateChanged ? replanAroundRace(state, dateChange, context) : {},
     ]),
   };

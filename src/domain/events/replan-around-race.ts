@@ -3,7 +3,7 @@ import { mergeTableChanges, type TableChanges, type WriteContext } from '../mode
 import { isEventDone, type RaceEvent } from '../model/event';
 import type { Session } from '../model/session';
 import { getRaceImpactRange } from '../plan/other-races';
-import { regenerateSessions } from '../sessions/regenerate-sessions';
+import { canYieldToRace, regenerateSessions } from '../sessions/regenerate-sessions';
 import { listOtherRaceDates } from './resolve-event';
 
 export interface EventsState {
@@ -40,6 +40,10 @@ export function replanAroundRace(
           { event, sessions: state.getEventSessions(event.id), otherRaceDates },
           context,
           {
+            isEditReplaced: (session) =>
+              newDate !== undefined &&
+              canYieldToRace(session) &&
+              isInRange(session.date, getRaceImpactRange(newDate)),
             isDateIncluded: (date) => ranges.some((range) => isInRange(date, range)),
           },
         );

@@ -7,31 +7,30 @@ import {
   type DateRange,
   type LocalDate,
 } from '../dates/local-date';
-import { sumBaselineMinutes, type RaceEvent } from '../model/event';
+import { sumBaselineMinutes } from '../model/event';
 import {
   computeFitnessSeries,
   FITNESS_DAYS,
   type FitnessPoint,
   type FitnessState,
 } from './compute-fitness-series';
+import { isStartSuperseded, type PlanBaseline } from './followed-plans';
 import { getPrecedingRange, sumLoggedMinutes, type TrainingLog } from './training-log';
-
-export type PlanAnchor = Pick<RaceEvent, 'planStartDate' | 'baselineDailyLoad' | 'baselines'>;
 
 export interface FitnessHistory {
   log: TrainingLog;
   /** Every event, in order of creation. */
-  events: readonly PlanAnchor[];
+  events: readonly PlanBaseline[];
 }
 
 /** Load older than this retains under 0.00001% of its weight, so the recurrence starts here. */
-const WARM_UP_DAYS = 730;
+const MAX_LOOKBACK_DAYS = 730;
 const COMPLETE_LOG_WEEKS = 4;
 /** The starting value holds more than half of fitness for this many days: 42 × ln 2. */
 const ESTIMATE_HALF_LIFE_DAYS = 29;
 
 /** True when the 42 days before `date` hold under two thirds of the event's baseline minutes. */
-export function isLogIncomplete(log: TrainingLog, event: PlanAnchor, date: LocalDate): boolean {
+export function isLogIncomplete(log: TrainingLog, event: PlanBaseline, date: LocalDate): boolean {
   const loggedMinutes = sumLoggedMinutes(log, getPrecedingRange(date, FITNESS_DAYS));
   return loggedMinutes < COMPLETE_LOG_WEEKS * sumBaselineMinutes(event);
 }
@@ -49,12 +48,13 @@ function findInitialLoads(
     firstEvent.planStartDate,
     log.firstDate ?? firstEvent.planStartDate,
   );
-  const startDate = getLaterDate(seriesStartDate, addDays(range.startDate, -WARM_UP_DAYS));
+  const startDate = getLaterDate(seriesStartDate, addDays(range.startDate, -MAX_LOOKBACK_DAYS));
   const initialLoads = new Map([[startDate, firstEvent.baselineDailyLoad]]);
   for (const event of events) {
     if (
       isInRange(event.planStartDate, { startDate, endDate: range.endDate }) &&
-      isLogIncomplete(log, event, event.planStartDate)
+      isLogIncomplete(log, event, event.planStartDate) &&
+      !isStartSuperseded(event, events, log)
     ) {
       initialLoads.set(event.planStartDate, event.baselineDailyLoad);
     }

@@ -8,8 +8,8 @@ import {
   computeMorningState,
   isLogIncomplete,
   type FitnessHistory,
-  type PlanAnchor,
 } from '../fitness/fitness-history';
+import type { PlanBaseline } from '../fitness/followed-plans';
 import { getLoadPerPoint } from '../fitness/freshness';
 import { getPlannedLoad } from '../load/session-load';
 import type { EventPlanFields } from '../model/event';
@@ -17,7 +17,7 @@ import type { Session } from '../model/session';
 import { toPlanSettings } from '../plan/plan-settings';
 import { listBaselineWorkouts } from '../plan/weekly-pattern';
 
-export type ForecastEvent = PlanAnchor & EventPlanFields;
+export type ForecastEvent = PlanBaseline & EventPlanFields;
 export type PlannedLoad = Pick<Session, 'date' | 'plannedMinutes' | 'plannedRpe'>;
 
 /** Everything that a forecast needs besides the pending sessions. Loads are raw. */

@@ -4,7 +4,7 @@ import { getLoadPerPoint } from '../fitness/freshness';
 import type { TrainingLog } from '../fitness/training-log';
 import { listDailyVolumes, type DailyVolume } from '../load/daily-volume';
 import type { EventPlanFields, RaceEvent } from '../model/event';
-import { isPending } from '../model/session';
+
 import type { FreshnessScale } from '../model/settings';
 import { planRegeneration } from '../sessions/regenerate-sessions';
 import {
@@ -23,6 +23,8 @@ export interface PreviewContext {
   stored: StoredEvent | null;
   /** Previews the plan as begun again from today. */
   isRestart?: boolean;
+  /** The stored event's recent sessions are mostly unlogged, so no forecast is reliable. */
+  isMostlyUnlogged?: boolean;
   today: LocalDate;
 }
 
@@ -35,25 +37,29 @@ export function resolvePreviewEvent(
   fields: EventPlanFields,
   { stored, isRestart, today }: PreviewContext,
 ): ForecastEvent {
-  return resolveEventFields(fields, isRestart ? null : stored, today);
+  const identity = { id: stored?.event.id ?? '', isActive: stored?.event.isActive ?? true };
+  return { ...resolveEventFields(fields, isRestart ? null : stored, today), ...identity };
 }
 
 export function buildPreviewBasis(
   event: ForecastEvent,
   { events, log, stored, today }: PreviewContext,
 ): ForecastBasis {
-  const anchors = stored
+  const planBaselines = stored
     ? events.map((other) => (other.id === stored.event.id ? event : other))
     : [...events, event];
   return buildForecastBasis({
-    history: { log, events: anchors },
+    history: { log, events: planBaselines },
     event,
     otherRaceDates: listOtherRaceDates(events, stored?.event.id),
     today,
   });
 }
 
-/** Returns the sessions that saving and regenerating would leave, generated from `fromDate`. */
+/**
+ * Returns the sessions that regenerating from `fromDate` would leave. The athlete's edits are
+ * replaced: after an adjustment, retaining them would hide every change to the taper.
+ */
 export function listPreviewSessions(
   event: ForecastEvent,
   { events, stored, today }: PreviewContext,
@@ -64,14 +70,8 @@ export function listPreviewSessions(
     sessions: stored?.sessions ?? [],
     otherRaceDates: listOtherRaceDates(events, stored?.event.id),
   };
-  const { retained, added } = planRegeneration(input, fromDate);
-  return {
-    all: [...retained, ...added],
-    pending: [
-      ...retained.filter((session) => isPending(session) && session.date >= fromDate),
-      ...added,
-    ],
-  };
+  const { retained, added } = planRegeneration(input, fromDate, { isEditReplaced: () => true });
+  return { all: [...retained, ...added], pending: added };
 }
 
 /** `fields.eventDate` must be today or later. */

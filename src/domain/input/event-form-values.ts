@@ -63,8 +63,8 @@ export function toRaceAgainValues(event: EventDraft): EventFormValues {
   };
 }
 
-function createBaseline(sport: Sport, weeklyMinutes: string): BaselineFormValues {
-  return { sport, weeklyMinutes, longWeekday: null, blockedWeekdays: [] };
+function createBaseline(sport: Sport): BaselineFormValues {
+  return { sport, weeklyMinutes: '', longWeekday: null, blockedWeekdays: [] };
 }
 
 export function toggleSport(
@@ -74,7 +74,7 @@ export function toggleSport(
   return SPORTS.flatMap((sport) => {
     const baseline = baselines.find((entry) => entry.sport === sport);
     if (sport !== toggledSport) return baseline ?? [];
-    return baseline ? [] : createBaseline(sport, '');
+    return baseline ? [] : createBaseline(sport);
   });
 }
 
@@ -82,22 +82,28 @@ export function toggleSport(
 export function applyRaceType(values: EventFormValues, raceType: RaceType): EventFormValues {
   const { defaults } = RACE_PRESETS[raceType];
   if (!defaults) return { ...values, raceType };
-  const ownBaselines = values.isBaselineConfirmed
-    ? values.baselines.filter(({ weeklyMinutes }) => weeklyMinutes !== '')
-    : [];
+  const previousMinutes = RACE_PRESETS[values.raceType].defaults?.baselineMinutes;
+  const ownBaselines = values.baselines.filter(
+    ({ sport, weeklyMinutes }) =>
+      weeklyMinutes !== '' &&
+      (values.isBaselineConfirmed ||
+        baselineMinutes.parse(weeklyMinutes) !== previousMinutes?.[sport]),
+  );
   const baselines = SPORTS.flatMap((sport) => {
     const typicalMinutes = defaults.baselineMinutes[sport];
     if (typicalMinutes === undefined) return [];
-    return (
-      ownBaselines.find((entry) => entry.sport === sport) ??
-      createBaseline(sport, baselineMinutes.format(typicalMinutes))
-    );
+    const baseline =
+      values.baselines.find((entry) => entry.sport === sport) ?? createBaseline(sport);
+    return ownBaselines.includes(baseline)
+      ? baseline
+      : { ...baseline, weeklyMinutes: baselineMinutes.format(typicalMinutes) };
   });
   return {
     ...values,
     raceType,
     baselines,
-    isBaselineConfirmed: baselines.every((baseline) => ownBaselines.includes(baseline)),
+    isBaselineConfirmed:
+      values.isBaselineConfirmed && baselines.every((baseline) => ownBaselines.includes(baseline)),
     format: defaults.format,
     taperDays: taperDays.format(defaults.taperDays),
     reductionPct: reductionPct.format(defaults.reductionPct),

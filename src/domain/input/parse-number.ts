@@ -19,12 +19,12 @@ export function parseDuration(
   const trimmed = text.trim();
   const match = CLOCK_PATTERN.exec(trimmed) ?? HOURS_AND_MINUTES_PATTERN.exec(trimmed);
   if (match) return Number(match[1]) * 60 + Number(match[2]);
-  if (MINUTES_SUFFIX.test(trimmed)) return parseNumber(trimmed, MINUTES_SUFFIX);
-  const value = parseNumber(trimmed, HOURS_SUFFIX);
-  if (value === null) return null;
-  return bareUnit === 'hours' || HOURS_SUFFIX.test(trimmed)
-    ? Math.round(value * 60_000) / 1000
-    : value;
+  const isHours =
+    HOURS_SUFFIX.test(trimmed) || (bareUnit === 'hours' && !MINUTES_SUFFIX.test(trimmed));
+  if (!isHours) return parseWholeNumber(trimmed, MINUTES_SUFFIX);
+  const hours = parseNumber(trimmed, HOURS_SUFFIX);
+  // Rounding removes the floating-point error of a product such as 1.1 × 60.
+  return hours === null ? null : Math.round(hours * 60_000) / 1000;
 }
 
 /** Like `parseNumber`, but reads `1,500` and `1.500` as thousands: for whole units such as metres. */

@@ -3,7 +3,7 @@ import { addDays, type LocalDate } from '../dates/local-date';
 import { LIMITS } from '../model/limits';
 import { SESSION_STATUSES, WORKOUT_TYPES, type Session } from '../model/session';
 import type { DistanceUnit } from '../model/settings';
-import { SESSION_KINDS } from '../model/sport';
+import { SESSION_KINDS, type SessionKind } from '../model/sport';
 import type { SessionDraft } from '../sessions/edit-session';
 import {
   formatDistance,
@@ -84,6 +84,18 @@ export function toSessionValues(
   };
 }
 
+/** Rewrites the distance field for another kind of session, whose unit may differ. */
+export function convertDistanceText(
+  { distance, kind }: SessionFormValues,
+  newKind: SessionKind,
+  distanceUnit: DistanceUnit,
+): string {
+  const unit = getDisplayUnit(kind, distanceUnit);
+  const newUnit = getDisplayUnit(newKind, distanceUnit);
+  const meters = parseDistance(distance, unit);
+  return unit === newUnit || meters === null ? distance : formatDistanceInput(meters, newUnit);
+}
+
 export function createSessionSchema(
   context: SessionFormContext,
 ): z.ZodType<SessionDraft, SessionFormValues> {
@@ -107,7 +119,7 @@ export function createSessionSchema(
     }
 
     function readDistance(): number | null {
-      if (values.distance.trim() === '') return null;
+      if (values.distance.trim() === '' || kind === 'strength') return null;
       const unit = getDisplayUnit(kind, distanceUnit);
       const storedMeters = session?.distanceMeters ?? null;
       // The text is rounded, so parsing an untouched field would alter the stored value.

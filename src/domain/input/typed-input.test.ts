@@ -4,7 +4,7 @@ import { createEventSchemas } from './event-form';
 import { applyRaceType, createEmptyEventValues, toEventValues } from './event-form-values';
 import { NUMBER_FIELDS, readField, stepField } from './number-fields';
 import { parseDuration } from './parse-number';
-import { createSessionSchema, toSessionValues } from './session-form';
+import { convertDistanceText, createSessionSchema, toSessionValues } from './session-form';
 
 test.each(['90', '1:30', '1h30', ' 1h 30 ', '1,5h', '1.5 H', '90 min'])(
   'reads %p as 90 minutes',
@@ -15,6 +15,10 @@ test.each(['90', '1:30', '1h30', ' 1h 30 ', '1,5h', '1.5 H', '90 min'])(
 
 test.each(['', 'abc', '1:75', '1e2', '1h30h'])('rejects %p as a duration', (text) => {
   expect(parseDuration(text)).toBeNull();
+});
+
+test('reads a thousands separator in minutes', () => {
+  expect(parseDuration('1,800')).toBe(1800);
 });
 
 test.each(['7,5', '7.5', '7:30', '7h30'])('reads %p as 7.5 hours of sleep', (text) => {
@@ -104,6 +108,15 @@ describe('event form', () => {
     ]);
   });
 
+  test('retains a typed but unconfirmed baseline when the race type changes', () => {
+    const values = applyRaceType(createEmptyEventValues(), 'marathon');
+    values.baselines[0].weeklyMinutes = '6h 30';
+
+    expect(applyRaceType(values, 'halfMarathon').baselines).toMatchObject([
+      { weeklyMinutes: '6h 30' },
+    ]);
+  });
+
   test('fills in nothing for the custom race type', () => {
     expect(applyRaceType(createEmptyEventValues(), 'custom')).toEqual(createEmptyEventValues());
   });
@@ -126,6 +139,15 @@ describe('session form', () => {
       parseSession(buildSession({ status: 'completed', distanceMeters: 10_001 }), {}).data
         .distanceMeters,
     ).toBe(10_001);
+  });
+
+  test('converts the distance when a run becomes a swim', () => {
+    const values = toSessionValues(
+      buildSession({ status: 'completed', distanceMeters: 10_000 }),
+      'km',
+    );
+
+    expect(convertDistanceText(values, 'swim', 'km')).toBe('10000');
   });
 
   test('accepts an actual duration past 600 minutes', () => {

@@ -3,6 +3,8 @@ import { sumBy } from '../numbers';
 import { areAdjacent, isHardSlot, type Layout, type Slot } from './sport-layouts';
 
 const MAX_SESSIONS_PER_DAY = 3;
+/** Marks a day with intervals in an occupancy key. It exceeds any session count. */
+const INTERVALS_FLAG = MAX_SESSIONS_PER_DAY + 1;
 
 /** Soft preferences. They rank valid layouts and never exclude one. Arrays are indexed by demand. */
 const COSTS = {
@@ -17,7 +19,7 @@ function isEasySlot({ workoutType }: Slot): boolean {
   return workoutType === 'easy' || workoutType === 'light';
 }
 
-function isLongLandSlot({ workoutType, sport }: Slot): boolean {
+function isLongBikeOrRunSlot({ workoutType, sport }: Slot): boolean {
   return workoutType === 'long' && sport !== 'swim';
 }
 
@@ -33,7 +35,7 @@ function getPairDemand(first: Slot, second: Slot): 0 | 1 | 2 {
 
 function computePairCost(first: Slot, second: Slot): number {
   if (first.weekday === second.weekday) {
-    return isLongLandSlot(first) && isLongLandSlot(second)
+    return isLongBikeOrRunSlot(first) && isLongBikeOrRunSlot(second)
       ? COSTS.sharedLongDay
       : COSTS.sharedDay[getPairDemand(first, second)];
   }
@@ -51,19 +53,19 @@ function computeOwnCost(layout: Layout): number {
   return cost;
 }
 
-/** Returns Infinity when adding `slot` to `placedSlots` would break a daily limit. */
-function computeSlotCost(slot: Slot, placedSlots: Layout): number {
-  const sameDaySlots = placedSlots.filter((other) => other.weekday === slot.weekday);
-  const hasIntervalsClash =
+/** Returns Infinity when adding `slot` to `assignedSlots` would break a daily limit. */
+function computeSlotCost(slot: Slot, assignedSlots: Layout): number {
+  const sameDaySlots = assignedSlots.filter((other) => other.weekday === slot.weekday);
+  const hasIntervalsConflict =
     slot.workoutType === 'intervals' &&
     sameDaySlots.some((other) => other.workoutType === 'intervals');
-  if (hasIntervalsClash || sameDaySlots.length >= MAX_SESSIONS_PER_DAY) return Infinity;
-  return sumBy(placedSlots, (other) => computePairCost(slot, other));
+  if (hasIntervalsConflict || sameDaySlots.length >= MAX_SESSIONS_PER_DAY) return Infinity;
+  return sumBy(assignedSlots, (other) => computePairCost(slot, other));
 }
 
-function rankLayouts(layouts: readonly Layout[], placedSlots: Layout): Layout[] {
+function rankLayouts(layouts: readonly Layout[], assignedSlots: Layout): Layout[] {
   const slotCosts = new Map(
-    [...new Set(layouts.flat())].map((slot) => [slot, computeSlotCost(slot, placedSlots)]),
+    [...new Set(layouts.flat())].map((slot) => [slot, computeSlotCost(slot, assignedSlots)]),
   );
   return layouts
     .map((layout, index) => ({
@@ -77,11 +79,12 @@ function rankLayouts(layouts: readonly Layout[], placedSlots: Layout): Layout[] 
     .map(({ layout }) => layout);
 }
 
-/** Identifies everything about `slots` that restricts the sports still to be placed. */
+/** Identifies everything about `slots` that restricts the sports still to be assigned. */
 function getOccupancyKey(slots: Layout): string {
   const occupancy: number[] = WEEKDAYS.map(() => 0);
   for (const { weekday, workoutType } of slots) {
-    occupancy[weekday] = (occupancy[weekday] ?? 0) + (workoutType === 'intervals' ? 11 : 1);
+    occupancy[weekday] =
+      (occupancy[weekday] ?? 0) + 1 + (workoutType === 'intervals' ? INTERVALS_FLAG : 0);
   }
   return occupancy.join();
 }
@@ -93,14 +96,14 @@ function getOccupancyKey(slots: Layout): string {
 export function combineLayouts(layoutsBySport: readonly (readonly Layout[])[]): Layout | null {
   const visitedKeys = new Set<string>();
 
-  function searchFrom(sportIndex: number, placedSlots: Layout): Layout | null {
+  function searchFrom(sportIndex: number, assignedSlots: Layout): Layout | null {
     const layouts = layoutsBySport[sportIndex];
-    if (!layouts) return placedSlots;
-    const key = getOccupancyKey(placedSlots);
+    if (!layouts) return assignedSlots;
+    const key = getOccupancyKey(assignedSlots);
     if (visitedKeys.has(key)) return null;
     visitedKeys.add(key);
-    for (const layout of rankLayouts(layouts, placedSlots)) {
-      const result = searchFrom(sportIndex + 1, [...placedSlots, ...layout]);
+    for (const layout of rankLayouts(layouts, assignedSlots)) {
+      const result = searchFrom(sportIndex + 1, [...assignedSlots, ...layout]);
       if (result) return result;
     }
     return null;

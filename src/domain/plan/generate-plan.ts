@@ -3,7 +3,7 @@ import { addDays, getEarlierDate, listDates, type LocalDate } from '../dates/loc
 import { getWeekday, shiftWeekday } from '../dates/week';
 import { WORKOUT_RPE } from '../model/session';
 import { roundDuration } from './durations';
-import { EASY_DAYS_AFTER_RACE, makeRoomForRace } from './other-races';
+import { EASY_DAYS_AFTER_RACE, applyRaceImpact } from './other-races';
 import type { GeneratedSession, PlanSettings } from './plan-settings';
 import { getPlanStartDate } from './plan-window';
 import { RACE_WEEK_DAYS, shapeRaceWeek } from './race-week';
@@ -52,7 +52,7 @@ export function generatePlan(settings: PlanSettings, today: LocalDate): Generate
   ];
   const earliestRaceDate = addDays(startDate, -EASY_DAYS_AFTER_RACE);
   const raceDates = otherRaceDates.filter((date) => date >= earliestRaceDate && date < eventDate);
-  const sessionsByDate = groupBy(raceDates.reduce(makeRoomForRace, shaped), ({ date }) => date);
+  const sessionsByDate = groupBy(raceDates.reduce(applyRaceImpact, shaped), ({ date }) => date);
 
   return dates
     .filter((date) => date >= startDate && !raceDates.includes(date))

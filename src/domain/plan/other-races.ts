@@ -10,7 +10,7 @@ export function getRaceImpactRange(raceDate: LocalDate): DateRange {
 }
 
 /** Clears the training `sessions` on and just before `raceDate`, and eases those just after it. */
-export function makeRoomForRace(
+export function applyRaceImpact(
   sessions: readonly GeneratedSession[],
   raceDate: LocalDate,
 ): GeneratedSession[] {

@@ -42,6 +42,11 @@ export function isStrengthMainSport({ baselineMinutes, isStrengthMeet }: Pattern
   return strength !== undefined && (isStrengthMeet === true || (swim ?? bike ?? run) === undefined);
 }
 
+export function listMainSports(settings: PatternSettings): Sport[] {
+  const sports: Sport[] = isStrengthMainSport(settings) ? ['strength'] : ['swim', 'bike', 'run'];
+  return sports.filter((sport) => settings.baselineMinutes[sport] !== undefined);
+}
+
 export function toPlanSettings(
   fields: EventPlanFields,
   otherRaceDates: readonly LocalDate[] = [],

@@ -1,11 +1,12 @@
 import { addDays } from '../dates/local-date';
 import { getWeekday } from '../dates/week';
 import { WORKOUT_RPE } from '../model/session';
-import { SPORTS, type Sport } from '../model/sport';
+import { SPORTS } from '../model/sport';
 import { sumBy } from '../numbers';
 import {
   getRecoveryWeekday,
   isStrengthMainSport,
+  listMainSports,
   type GeneratedSession,
   type PlanSettings,
 } from './plan-settings';
@@ -17,11 +18,7 @@ const OPENER_MINUTES = 20;
 function listOpeners(settings: PlanSettings): GeneratedSession[] {
   const date = addDays(settings.eventDate, -1);
   const weekday = getWeekday(date);
-  const mainSports: Sport[] = isStrengthMainSport(settings)
-    ? ['strength']
-    : ['swim', 'bike', 'run'];
-  return mainSports
-    .filter((sport) => settings.baselineMinutes[sport] !== undefined)
+  return listMainSports(settings)
     .filter((sport) => !settings.blockedWeekdays?.[sport]?.includes(weekday))
     .map((sport) => ({
       date,
@@ -33,10 +30,10 @@ function listOpeners(settings: PlanSettings): GeneratedSession[] {
 }
 
 /** Before a strength meet, the last lifting session ahead of the opener is a light one. */
-function lightenLastLift(sessions: GeneratedSession[]): GeneratedSession[] {
-  const lastLift = sessions.filter((session) => session.kind === 'strength').at(-1);
+function convertLastStrengthSessionToLight(sessions: GeneratedSession[]): GeneratedSession[] {
+  const lastSession = sessions.filter((session) => session.kind === 'strength').at(-1);
   return sessions.map((session) =>
-    session === lastLift
+    session === lastSession
       ? { ...session, workoutType: 'light', plannedRpe: WORKOUT_RPE.light }
       : session,
   );
@@ -58,7 +55,7 @@ export function shapeRaceWeek(
     ({ date, kind }) => date <= (kind === 'strength' ? lastStrengthDate : lastTrainingDate),
   );
   const raceWeek = [
-    ...(isStrengthMeet ? lightenLastLift(training) : training),
+    ...(isStrengthMeet ? convertLastStrengthSessionToLight(training) : training),
     ...listOpeners(settings),
   ];
   if (!isFullWeek) return raceWeek;

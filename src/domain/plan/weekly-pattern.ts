@@ -42,7 +42,7 @@ function listSportWeeks(settings: PatternSettings): SportWeek[] {
   });
 }
 
-function listWorkoutTypes({ workouts }: SportWeek): WorkoutType[] {
+function listWeekWorkoutTypes({ workouts }: SportWeek): WorkoutType[] {
   return workouts.map((workout) => workout.workoutType);
 }
 
@@ -66,7 +66,7 @@ function explainSportConflict(
 function solveSchedule(settings: PatternSettings, sportWeeks: readonly SportWeek[]): Schedule {
   const layoutsBySport: Layout[][] = [];
   for (const sportWeek of sportWeeks) {
-    const layouts = listSportLayouts(settings, sportWeek.sport, listWorkoutTypes(sportWeek));
+    const layouts = listSportLayouts(settings, sportWeek.sport, listWeekWorkoutTypes(sportWeek));
     if (layouts.length === 0) return { conflict: explainSportConflict(settings, sportWeek) };
     layoutsBySport.push(layouts);
   }
@@ -79,7 +79,7 @@ let lastSolution: { key: string; schedule: Schedule } | undefined;
 
 function getSchedule(settings: PatternSettings, sportWeeks: readonly SportWeek[]): Schedule {
   const key = JSON.stringify([
-    sportWeeks.map((sportWeek) => [sportWeek.sport, listWorkoutTypes(sportWeek)]),
+    sportWeeks.map((sportWeek) => [sportWeek.sport, listWeekWorkoutTypes(sportWeek)]),
     settings.recoveryWeekday,
     settings.longWeekdays,
     settings.blockedWeekdays,

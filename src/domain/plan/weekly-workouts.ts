@@ -12,7 +12,7 @@ export interface WeeklyWorkout {
 type WorkoutShare = readonly [WorkoutType, number];
 
 /** Indexed by the session count minus 3. */
-const LAND_SHARES = [
+const BIKE_AND_RUN_SHARES = [
   [
     ['long', 50],
     ['intervals', 26],
@@ -71,7 +71,8 @@ function getShares(
   isStrengthMain: boolean,
 ): readonly WorkoutShare[] {
   if (sport === 'strength') return isStrengthMain ? MAIN_STRENGTH_SHARES : SUPPORT_STRENGTH_SHARES;
-  const [threeSessions, fourSessions, fiveSessions] = sport === 'swim' ? SWIM_SHARES : LAND_SHARES;
+  const [threeSessions, fourSessions, fiveSessions] =
+    sport === 'swim' ? SWIM_SHARES : BIKE_AND_RUN_SHARES;
   if (weeklyMinutes < 240) return threeSessions;
   return weeklyMinutes < 420 ? fourSessions : fiveSessions;
 }

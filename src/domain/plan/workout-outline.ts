@@ -78,7 +78,7 @@ const OPENER_SET: RepeatSet = {
   cue: 'Finish wanting more',
 };
 
-const MIN_STRUCTURED_MINUTES = 10;
+const MIN_STRUCTURED_MINUTES = 12;
 const MAX_COOL_DOWN_MINUTES = 15;
 const MINUTES_PER_LIFTING_SET = 4;
 

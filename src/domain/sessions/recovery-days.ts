@@ -1,6 +1,7 @@
 import type { LocalDate } from '../dates/local-date';
 import { listIds, type TableChanges, type WriteContext } from '../model/change-set';
 import type { RaceEvent } from '../model/event';
+import { MAX_NOTE_LENGTH } from '../model/limits';
 import type { Session } from '../model/session';
 import { createSession } from './create-session';
 
@@ -8,6 +9,14 @@ export interface EventPlan {
   event: RaceEvent;
   sessions: readonly Session[];
   otherRaceDates: readonly LocalDate[];
+}
+
+/** The athlete's text on a recovery day passes to the session that replaces it. */
+function inheritDescriptions(session: Session, displacedDays: readonly Session[]): Session {
+  const texts = [session, ...displacedDays].flatMap(({ description }) => description ?? []);
+  return texts.length === 0
+    ? session
+    : { ...session, description: texts.join('\n').slice(0, MAX_NOTE_LENGTH) };
 }
 
 /**
@@ -29,12 +38,22 @@ export function reconcileRecoveryDays(
     const daySessions = resultingSessions.filter((session) => session.date === date);
     const recoveryDays = daySessions.filter(({ kind }) => kind === 'recovery');
     const hasTraining = daySessions.length > recoveryDays.length;
-    deletedIds.push(...listIds(recoveryDays.slice(hasTraining ? 0 : 1)));
+    const displacedDays = recoveryDays.slice(hasTraining ? 0 : 1);
+    deletedIds.push(...listIds(displacedDays));
+    const arrivingIndex = saved.findIndex((session) => session.date === date);
+    const arriving = saved[arrivingIndex];
+    if (arriving) saved[arrivingIndex] = inheritDescriptions(arriving, displacedDays);
 
     const isPlanDate =
       date >= event.planStartDate && date < event.eventDate && !otherRaceDates.includes(date);
     if (isPlanDate && daySessions.length === 0) {
-      saved.push(createSession({ eventId: event.id, date, kind: 'recovery' }, context));
+      // A day that the athlete emptied by deleting stays empty through a regeneration.
+      const isUserEdited = sessions.some(
+        (session) => session.date === date && deletedIds.includes(session.id),
+      );
+      saved.push(
+        createSession({ eventId: event.id, date, kind: 'recovery', isUserEdited }, context),
+      );
     }
   }
   return { saved: saved.filter(({ id }) => !deletedIds.includes(id)), deletedIds };

@@ -22,7 +22,11 @@ const formatters = new Map<DateStyle, Intl.DateTimeFormat>();
 export function formatDate(date: LocalDate, style: DateStyle = 'weekdayDayMonth'): string {
   const formatter =
     formatters.get(style) ??
-    new Intl.DateTimeFormat(undefined, { ...DATE_STYLES[style], timeZone: 'UTC' });
+    new Intl.DateTimeFormat(undefined, {
+      ...DATE_STYLES[style],
+      timeZone: 'UTC',
+      calendar: 'gregory',
+    });
   formatters.set(style, formatter);
   return formatter.format(Date.parse(date));
 }

@@ -3,9 +3,12 @@ const MINUS_SIGN = '−';
 let integerFormat: Intl.NumberFormat | undefined;
 let decimalFormat: Intl.NumberFormat | undefined;
 
-/** Rounds, and groups digits in the phone's locale. */
+/** Rounds, and groups in the phone's locale. Digits stay Latin, which typed input reads. */
 export function formatInteger(value: number): string {
-  integerFormat ??= new Intl.NumberFormat(undefined, { maximumFractionDigits: 0 });
+  integerFormat ??= new Intl.NumberFormat(undefined, {
+    maximumFractionDigits: 0,
+    numberingSystem: 'latn',
+  });
   return integerFormat.format(Math.round(value));
 }
 

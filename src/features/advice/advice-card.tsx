@@ -1,33 +1,30 @@
 import { observer } from 'mobx-react-lite';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { showUndoToast, useWrite } from '../../components/use-write';
 import type { Advice } from '../../domain/advice/advice';
 import { useEventModel, useStores } from '../../stores/store-context';
 import { Button } from '../../ui/button';
-
 import { Notice } from '../../ui/notice';
-import {
-  AdvicePreviewSheet,
-  createAdvicePreview,
-  type AdvicePreview,
-} from './advice-preview-sheet';
+import { useSetSheet } from '../../ui/sheet-host';
+import { UnloggedSheet } from '../plan';
+import { AdvicePreviewSheet, createAdvicePreview } from './advice-preview-sheet';
 import { describeAdvice } from './describe-advice';
 
 interface AdviceCardProps {
   /** Advice that asks for a change leads the dashboard; "on track" follows the day's training. */
   slot: 'warning' | 'reassurance';
-  onLogSessions: () => void;
 }
 
-export const AdviceCard = observer(function AdviceCard({
-  slot,
-  onLogSessions,
-}: AdviceCardProps): ReactNode {
+export const AdviceCard = observer(function AdviceCard({ slot }: AdviceCardProps): ReactNode {
   const model = useEventModel();
   const adviceStore = useStores().advice;
   const { runWrite } = useWrite();
-  const [preview, setPreview] = useState<AdvicePreview | null>(null);
+  const setSheet = useSetSheet();
   const advice = adviceStore.getAdvice(model);
+  if (!advice || (advice.rule === 'onTrack') !== (slot === 'reassurance')) return null;
+  const isLogPrompt = advice.rule === 'unlogged';
+  // The countdown card already holds the prompt to log while the forecast is withheld.
+  if (isLogPrompt && !model.isFreshnessReliable) return null;
 
   async function dismissAdvice({ rule }: Advice): Promise<void> {
     showUndoToast(
@@ -36,31 +33,20 @@ export const AdviceCard = observer(function AdviceCard({
     );
   }
 
-  function renderNotice(shownAdvice: Advice): ReactNode {
-    const { actionLabel = '', ...text } = describeAdvice(shownAdvice, model.event, model.today);
-    const isLogPrompt = shownAdvice.rule === 'unlogged';
-    const openPreview = (): void =>
-      setPreview(createAdvicePreview(shownAdvice, actionLabel, model));
-    return (
-      <Notice {...text} onDismiss={() => runWrite(() => dismissAdvice(shownAdvice))}>
-        {(isLogPrompt || shownAdvice.changedSessions.length > 0) && (
-          <Button
-            label={actionLabel}
-            variant="strong"
-            onPress={isLogPrompt ? onLogSessions : openPreview}
-          />
-        )}
-      </Notice>
+  const { actionLabel = '', ...text } = describeAdvice(advice, model.event, model.today);
+  const openSheet = (): void =>
+    setSheet(
+      isLogPrompt ? (
+        <UnloggedSheet />
+      ) : (
+        <AdvicePreviewSheet preview={createAdvicePreview(advice, actionLabel, model)} />
+      ),
     );
-  }
-
-  // The countdown card already holds the prompt to log while the forecast is withheld.
-  const isRedundant = advice?.rule === 'unlogged' && !model.isFreshnessReliable;
-  const isInSlot = (advice?.rule === 'onTrack') === (slot === 'reassurance');
   return (
-    <>
-      {advice && isInSlot && !isRedundant && renderNotice(advice)}
-      {preview && <AdvicePreviewSheet preview={preview} onClosed={() => setPreview(null)} />}
-    </>
+    <Notice {...text} onDismiss={() => runWrite(() => dismissAdvice(advice))}>
+      {(isLogPrompt || advice.changedSessions.length > 0) && (
+        <Button label={actionLabel} variant="strong" onPress={openSheet} />
+      )}
+    </Notice>
   );
 });

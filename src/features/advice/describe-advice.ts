@@ -18,11 +18,46 @@ export interface AdviceText {
 
 const FEVER_WARNING = ' Don’t race with a fever or chest symptoms.';
 
+const RACE_MORNING_TIP =
+  'Warm up as you always do, start a little easier than you want to, and try nothing new.';
+
+/** On race morning there is no training left to change. Returns null when the usual text holds. */
+function describeRaceMorning(advice: Advice): AdviceText | null {
+  const text = { icon: 'flag', color: 'info', title: 'Race your own race' } as const;
+  switch (advice.rule) {
+    case 'afterIllness':
+      return {
+        ...text,
+        color: 'warning',
+        message: `You’ve only just been ill. Start only if you feel fully well, and stop if that changes.${FEVER_WARNING}`,
+      };
+    case 'lowReadiness':
+      return {
+        ...text,
+        message: `Your readiness is ${advice.readiness}. Nerves and a short night are normal today, and rarely spoil a race. ${RACE_MORNING_TIP}`,
+      };
+    case 'strain':
+      return {
+        ...text,
+        color: 'warning',
+        message:
+          'Your last few check-ins were off your usual. Start conservatively, and stop if you feel unwell.',
+      };
+    case 'underBand':
+    case 'overBand':
+      return {
+        ...text,
+        message: `You’re at ${formatSigned(advice.freshness)} points, which is only an estimate. ${RACE_MORNING_TIP}`,
+      };
+    default:
+      return null;
+  }
+}
+
 function describeExpectation(event: RaceEvent, today: LocalDate): string {
   const phase = getPlanPhase(event, today);
   const daysToGo = countDaysBetween(today, event.eventDate);
-  if (phase === 'race')
-    return 'Warm up as you always do, start a little easier than you want to, and try nothing new.';
+  if (phase === 'race') return RACE_MORNING_TIP;
   if (phase === 'before') return 'Keep your usual routine until the plan starts.';
   if (phase !== 'taper') return 'Some tiredness is normal now. The taper will clear it.';
   if (daysToGo === 1)
@@ -76,11 +111,19 @@ function describeStrain({
   };
 }
 
-function describeUnderBand({
-  freshness,
-  remedy,
-}: Extract<Advice, { rule: 'underBand' }>): AdviceText {
+function describeUnderBand(
+  { freshness, remedy }: Extract<Advice, { rule: 'underBand' }>,
+  isTapering: boolean,
+): AdviceText {
   const reason = `Your race-morning estimate is ${formatSigned(freshness)} points, short of fresh.`;
+  if (!remedy && !isTapering) {
+    return {
+      icon: 'info',
+      color: 'info',
+      title: 'Check your taper',
+      message: `${reason} Try Suggest for me in Edit event. On a light training week the number stays low, as there is little fatigue to shed.`,
+    };
+  }
   if (!remedy) {
     return {
       icon: 'info',
@@ -99,6 +142,9 @@ function describeUnderBand({
 }
 
 export function describeAdvice(advice: Advice, event: RaceEvent, today: LocalDate): AdviceText {
+  const phase = getPlanPhase(event, today);
+  const raceMorningText = phase === 'race' ? describeRaceMorning(advice) : null;
+  if (raceMorningText) return raceMorningText;
   switch (advice.rule) {
     case 'illness':
     case 'injury': {
@@ -135,7 +181,7 @@ export function describeAdvice(advice: Advice, event: RaceEvent, today: LocalDat
         actionLabel: 'Log sessions',
       };
     case 'underBand':
-      return describeUnderBand(advice);
+      return describeUnderBand(advice, phase === 'taper');
     case 'overBand':
       return {
         icon: 'trendUp',

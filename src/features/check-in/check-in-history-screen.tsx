@@ -38,7 +38,7 @@ function CheckInCard({ checkIn, today }: { checkIn: CheckIn; today: LocalDate })
     .join(' · ');
   return (
     <PressableCard
-      label={`${dateText}, readiness ${readiness}, ${details}${checkIn.isIll ? ', ill' : ''}`}
+      label={`Readiness ${readiness}, ${dateText}, ${details}${checkIn.isIll ? ', unwell' : ''}`}
       onPress={() => openCheckIn(checkIn.date)}
       style={{ padding: SPACING.md, marginTop: SPACING.sm }}
     >

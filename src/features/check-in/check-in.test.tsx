@@ -4,6 +4,7 @@ import {
   renderApp,
   screen,
   selectOption,
+  settleApp,
   toggleSwitch,
 } from '../../../test/support/render-app';
 
@@ -65,14 +66,28 @@ test('adds an earlier day from the history', async () => {
   await pressButton('Save check-in');
 
   expect(readCheckIns(connection)).toMatchObject([{ date: '2027-05-03' }]);
-  expect(screen.getByRole('button', { name: /^Mon, May 3, readiness 50/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Readiness 50, Mon, May 3/ })).toBeOnTheScreen();
 });
 
 test('deletes an earlier day from the history', async () => {
   const { connection } = await renderApp({ scenario: 'build', url: '/check-in-history' });
 
-  await pressButton(/^Yesterday/);
+  await pressButton(/, Yesterday, /);
   await pressButton('Delete check-in');
 
   expect(readCheckIns(connection).at(-1).date).toBe('2027-05-09');
+});
+
+test.each([
+  ['untouched', false, '2027-05-12'],
+  ['edited', true, '2027-05-11'],
+])('dates a form left %s overnight', async (_, isEdited, date) => {
+  const { connection, setNow } = await renderApp({ url: '/check-in' });
+  if (isEdited) await selectOption('Mood 5, Great');
+  setNow(new Date(2027, 4, 12, 7));
+  await settleApp(60_000);
+
+  await pressButton('Save check-in');
+
+  expect(readCheckIns(connection)).toMatchObject([{ date }]);
 });

@@ -12,6 +12,7 @@ import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme/metrics';
 import { useIsCompact } from '../../ui/theme/use-is-compact';
+import { useChangeAnnouncement } from '../../ui/use-change-announcement';
 import { describeReadinessFactors } from './scale-labels';
 
 interface ReadinessProps {
@@ -39,8 +40,9 @@ function useLiveReadiness(priorCheckIns: readonly CheckIn[]): {
 /** Keeps the score in view beside Save while the questions scroll. */
 export function LiveReadinessLine({ priorCheckIns }: ReadinessProps): ReactNode {
   const { shown } = useLiveReadiness(priorCheckIns);
+  useChangeAnnouncement(`Readiness ${shown}`);
   return (
-    <Text variant="captionStrong" color="textSecondary" align="center" aria-live="polite">
+    <Text variant="captionStrong" color="textSecondary" align="center">
       Readiness {shown} · {describeReadiness(shown).word}
     </Text>
   );

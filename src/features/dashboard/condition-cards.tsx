@@ -23,9 +23,12 @@ const ReadinessCard = observer(function ReadinessCard(): ReactNode {
   const isCurrent = checkIn?.date === clock.today;
   const dateText = checkIn ? formatRelativeDate(checkIn.date, clock.today, 'dayMonth') : 'No score';
   const word = checkIn?.isIll ? 'Unwell' : describeReadiness(readiness ?? 0).word;
+  const headline = isCurrent ? word : 'Check in';
   return (
     <PressableCard
-      label={`Readiness, ${readiness === null ? '' : `${readiness}, ${word}, `}${dateText}. ${isCurrent ? 'Edit check-in' : 'Check in'}`}
+      label={['Readiness', readiness, headline, dateText]
+        .filter((part) => part !== null)
+        .join(', ')}
       onPress={() => router.navigate('/check-in')}
       style={CARD_STYLE}
     >
@@ -34,7 +37,7 @@ const ReadinessCard = observer(function ReadinessCard(): ReactNode {
         <ReadinessRing readiness={readiness} isMuted={!isCurrent || checkIn.isIll} />
         <Column isFlexible>
           <Text variant="bodyStrong" color={isCurrent ? 'textPrimary' : 'accent'}>
-            {isCurrent ? word : 'Check in'}
+            {headline}
           </Text>
           <Text variant="caption">{dateText}</Text>
         </Column>
@@ -50,7 +53,7 @@ const FreshnessCard = observer(function FreshnessCard(): ReactNode {
   if (!point) {
     return (
       <PressableCard
-        label="Freshness starts with your plan. Open trends"
+        label="Freshness, starts with your plan. Open trends"
         onPress={openTrends}
         style={CARD_STYLE}
       >
@@ -62,12 +65,13 @@ const FreshnessCard = observer(function FreshnessCard(): ReactNode {
   }
 
   const caption = point.date === today ? 'This morning' : formatDate(point.date, 'dayMonth');
+  const shownCaption = isFreshnessReliable || !event.isActive ? caption : 'Sessions to log';
   const valueText = isFreshnessReliable
     ? describeFreshness(point.freshness)
     : formatSigned(point.freshness);
   return (
     <PressableCard
-      label={`Freshness ${valueText}, ${caption}. Open trends`}
+      label={`Freshness ${valueText}, ${shownCaption}. Open trends`}
       onPress={openTrends}
       style={[CARD_STYLE, { gap: 0 }]}
     >
@@ -80,7 +84,7 @@ const FreshnessCard = observer(function FreshnessCard(): ReactNode {
         values={fitnessPoints.slice(-SPARKLINE_DAYS).map(({ freshness }) => freshness)}
         summary="Freshness over the last 6 weeks"
       />
-      <Text variant="caption">{isFreshnessReliable ? caption : 'Sessions to log'}</Text>
+      <Text variant="caption">{shownCaption}</Text>
     </PressableCard>
   );
 });

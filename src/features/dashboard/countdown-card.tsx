@@ -10,7 +10,9 @@ import { useEventModel } from '../../stores/store-context';
 import { Button } from '../../ui/button';
 import { InverseCard } from '../../ui/card';
 import { Column, Row } from '../../ui/layout';
+import { useSetSheet } from '../../ui/sheet-host';
 import { Text } from '../../ui/text';
+import { UnloggedSheet } from '../plan';
 import { SPACING } from '../../ui/theme/metrics';
 import { RaceDayCard } from './race-day-card';
 
@@ -29,19 +31,21 @@ function describePhase({ event, phase, today }: EventModel): string {
   }
 }
 
-export const CountdownCard = observer(function CountdownCard({
-  onLogSessions,
-}: {
-  onLogSessions: () => void;
-}): ReactNode {
+export const CountdownCard = observer(function CountdownCard(): ReactNode {
   const model = useEventModel();
+  const setSheet = useSetSheet();
   const { event, today, raceFreshness, isDone } = model;
   const logPrompt = event.isActive && !model.isFreshnessReliable && (
     <>
       <Text color="textSecondary">
         Unlogged sessions count as rest. Log last week’s to see your race-day estimate.
       </Text>
-      <Button label="Log past sessions" icon="checklist" variant="strong" onPress={onLogSessions} />
+      <Button
+        label="Log past sessions"
+        icon="checklist"
+        variant="strong"
+        onPress={() => setSheet(<UnloggedSheet />)}
+      />
     </>
   );
   if (model.phase === 'race') return <RaceDayCard>{logPrompt}</RaceDayCard>;

@@ -70,7 +70,7 @@ test('shows the date of a readiness that is not today’s', async () => {
   await openDashboard('build');
 
   expect(
-    screen.getByRole('button', { name: /^Readiness, \d+, \w+, Yesterday. Check in/ }),
+    screen.getByRole('button', { name: /^Readiness, \d+, Check in, Yesterday/ }),
   ).toBeOnTheScreen();
 });
 

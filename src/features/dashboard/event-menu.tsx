@@ -1,38 +1,46 @@
 import { router } from 'expo-router';
 import { observer } from 'mobx-react-lite';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { goToEvents } from '../../components/navigation';
 import { useWrite } from '../../components/use-write';
 import { useDependencies } from '../../dependencies';
 import { useEventModel, useStores } from '../../stores/store-context';
-import { ActionList, type SheetAction } from '../../ui/action-list';
+import { MenuSheet, type SheetAction } from '../../ui/action-list';
 import { IconButton } from '../../ui/button';
-import { Sheet } from '../../ui/sheet';
-import { confirmAndDeleteEvent } from '../events';
+import { useSetSheet } from '../../ui/sheet-host';
+import { useCalendarExport } from '../backup';
+import { confirmAndDeleteEvent, confirmAndRegenerate } from '../events';
 
 export const EventMenu = observer(function EventMenu(): ReactNode {
-  const { event, isDone } = useEventModel();
+  const { event, isDone, today } = useEventModel();
   const { events } = useStores();
   const { showDialog } = useDependencies();
   const { runWrite } = useWrite();
-  const [isOpen, setIsOpen] = useState(false);
+  const setSheet = useSetSheet();
+  const exportCalendar = useCalendarExport();
 
   async function deleteEvent(): Promise<void> {
     if (await confirmAndDeleteEvent(event, events, showDialog)) goToEvents();
   }
 
-  const activateAction: SheetAction = {
-    label: 'Make active',
-    icon: 'star',
-    onPress: () => runWrite(() => events.activateEvent(event.id)),
-  };
-  const actions: SheetAction[] = [
+  const actions: (SheetAction | false)[] = [
     {
       label: 'Edit event',
       icon: 'edit',
       onPress: () => router.navigate({ pathname: '/event-editor', params: { eventId: event.id } }),
     },
-    ...(event.isActive || isDone ? [] : [activateAction]),
+    !isDone &&
+      !event.isActive && {
+        label: 'Make active',
+        icon: 'star',
+        onPress: () => runWrite(() => events.activateEvent(event.id)),
+      },
+    !isDone && {
+      label: 'Regenerate plan',
+      icon: 'repeat',
+      onPress: () => runWrite(() => confirmAndRegenerate(event, events, today, showDialog)),
+    },
+    { label: 'Export to calendar', icon: 'calendar', onPress: () => exportCalendar(event.id) },
     {
       label: 'Delete event',
       icon: 'delete',
@@ -41,13 +49,14 @@ export const EventMenu = observer(function EventMenu(): ReactNode {
     },
   ];
   return (
-    <>
-      <IconButton icon="menu" label="Event menu" onPress={() => setIsOpen(true)} />
-      {isOpen && (
-        <Sheet title={event.name} onClosed={() => setIsOpen(false)}>
-          <ActionList actions={actions} />
-        </Sheet>
-      )}
-    </>
+    <IconButton
+      icon="menu"
+      label="Event menu"
+      onPress={() =>
+        setSheet(
+          <MenuSheet title={event.name} actions={actions.filter((action) => action !== false)} />,
+        )
+      }
+    />
   );
 });

@@ -4,6 +4,7 @@ import { useMemo, type ReactNode } from 'react';
 import { NotFoundScreen } from '../../components/navigation';
 import { EventModel } from '../../stores/event-model';
 import { EventModelContext, useStores } from '../../stores/store-context';
+import { SheetHost } from '../../ui/sheet-host';
 import { TabBar, type TabItem } from '../../ui/tab-bar';
 
 const TABS: TabItem[] = [
@@ -24,21 +25,23 @@ export function EventTabsLayout(): ReactNode {
   if (!model) return <NotFoundScreen />;
   return (
     <EventModelContext value={model}>
-      <Tabs
-        key={eventId}
-        screenOptions={{ headerShown: false }}
-        tabBar={({ state, navigation }) => (
-          <TabBar
-            tabs={TABS}
-            selectedName={state.routes[state.index]?.name}
-            onSelect={(name) => navigation.navigate(name, { eventId })}
-          />
-        )}
-      >
-        {TABS.map(({ name }) => (
-          <Tabs.Screen key={name} name={name} />
-        ))}
-      </Tabs>
+      <SheetHost>
+        <Tabs
+          key={eventId}
+          screenOptions={{ headerShown: false }}
+          tabBar={({ state, navigation }) => (
+            <TabBar
+              tabs={TABS}
+              selectedName={state.routes[state.index]?.name}
+              onSelect={(name) => navigation.navigate(name, { eventId })}
+            />
+          )}
+        >
+          {TABS.map(({ name }) => (
+            <Tabs.Screen key={name} name={name} />
+          ))}
+        </Tabs>
+      </SheetHost>
     </EventModelContext>
   );
 }

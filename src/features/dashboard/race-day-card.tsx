@@ -24,7 +24,7 @@ export const RaceDayCard = observer(function RaceDayCard({
   const sessionCount = model.sessions.filter(
     ({ status, date }) => status === 'completed' && date < event.eventDate,
   ).length;
-  const tallies = [
+  const totals = [
     { label: 'Sessions', value: formatInteger(sessionCount) },
     { label: 'Trained', value: formatDuration(completedMinutes) },
   ];
@@ -48,7 +48,7 @@ export const RaceDayCard = observer(function RaceDayCard({
       <Row isWrapping align="flex-start" gap="lg" isSpread={!isCompact}>
         {raceFreshness !== null && <FreshnessFigure label="This morning" value={raceFreshness} />}
         {sessionCount > 0 &&
-          tallies.map(({ label, value }) => (
+          totals.map(({ label, value }) => (
             <Column key={label} accessible role="group" aria-label={`${label} ${value}`}>
               <Text variant="label">{label}</Text>
               <Text variant="title">{value}</Text>

@@ -11,14 +11,13 @@ import { useEventModel, useStores } from '../../stores/store-context';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { ProgressStat } from '../../ui/stat';
+import { useSetSheet } from '../../ui/sheet-host';
 import { Text } from '../../ui/text';
+import { UnloggedSheet } from '../plan';
 
-export const WeekCard = observer(function WeekCard({
-  onLogSessions,
-}: {
-  onLogSessions: () => void;
-}): ReactNode {
+export const WeekCard = observer(function WeekCard(): ReactNode {
   const model = useEventModel();
+  const setSheet = useSetSheet();
   const { weekStart } = useStores().settings.current;
   const totals = model.computeTotals(getWeekRange(model.today, weekStart));
   const unloggedCount = model.event.isActive ? model.loggingStatus.unloggedSessions.length : 0;
@@ -52,7 +51,7 @@ export const WeekCard = observer(function WeekCard({
           label={`${formatQuantity(unloggedCount, 'session')} to log`}
           icon="checklist"
           variant="subtle"
-          onPress={onLogSessions}
+          onPress={() => setSheet(<UnloggedSheet />)}
         />
       )}
     </Card>

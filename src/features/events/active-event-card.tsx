@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
-import { Countdown } from '../../components/countdown';
+import { Countdown, describeCountdown } from '../../components/countdown';
 import { SportIcons } from '../../components/sport-icons';
 import { VolumeBars } from '../../components/volume-bars';
 import type { RaceEvent } from '../../domain/model/event';
 import type { PlanPhase } from '../../domain/plan/plan-window';
-import { formatCountdown, formatDateInContext } from '../../domain/text/format-date';
+import { formatDateInContext } from '../../domain/text/format-date';
 import { EventModel } from '../../stores/event-model';
 import { useStores } from '../../stores/store-context';
 import { Button } from '../../ui/button';
@@ -42,7 +42,7 @@ export const ActiveEventCard = observer(function ActiveEventCard({
   return (
     <InverseCard>
       <Touchable
-        label={`${event.name}, ${details}, ${formatCountdown(event.eventDate, today)}, ${status}`}
+        label={`${status}, ${event.name}, ${details}, ${describeCountdown(event.eventDate, today).join(' ')}`}
         onPress={() => router.navigate(`/event/${event.id}`)}
         style={{ gap: SPACING.md }}
       >

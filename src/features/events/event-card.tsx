@@ -23,7 +23,7 @@ export const EventCard = observer(function EventCard({ event }: { event: RaceEve
   const statusTag = <Tag label={status} tone={isDone ? 'neutral' : 'info'} />;
   return (
     <PressableCard
-      label={`${event.name}, ${formatDate(event.eventDate, 'full')}, ${formatList(event.sports)}, ${countdown}, ${status}`}
+      label={`${formatDate(event.eventDate, 'month')} ${Number(event.eventDate.slice(8))}, ${event.name}, ${countdown}, ${status}, ${formatList(event.sports)}`}
       onPress={() => router.navigate(`/event/${event.id}`)}
       style={{ marginBottom: SPACING.md }}
     >

@@ -140,7 +140,7 @@ describe('creating', () => {
 
     await fillMarathon(dayCount);
 
-    expect(screen.queryAllByRole('switch', { name: 'Start today' })).toHaveLength(switchCount);
+    expect(screen.queryAllByRole('switch', { name: /^Start today/ })).toHaveLength(switchCount);
   });
 
   test('names the choice that prevents a plan, and blocks saving', async () => {
@@ -272,7 +272,7 @@ describe('editing', () => {
 describe('switching', () => {
   test('activates an event from its dashboard', async () => {
     const { connection } = await renderApp({ scenario: 'mid-taper' });
-    await pressButton(/^Harbour Swim/);
+    await pressButton(/Harbour Swim/);
 
     await pressButton('Make active');
 
@@ -294,7 +294,7 @@ describe('switching', () => {
     await openActiveEvent();
     await pressButton('All events');
 
-    await pressButton(/^Spring Half/);
+    await pressButton(/Spring Half/);
     await openTab('Plan');
 
     expect(screen.getByText('Race week · Read-only')).toBeOnTheScreen();

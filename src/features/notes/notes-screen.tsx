@@ -10,13 +10,18 @@ import type { NoteEntry } from '../../domain/notes/note-entries';
 import { formatRelativeDate } from '../../domain/text/format-date';
 import { capitalizeText } from '../../domain/text/format-quantity';
 import { useEventModel, useStores } from '../../stores/store-context';
-import { ActionList } from '../../ui/action-list';
+import { MenuSheet } from '../../ui/action-list';
 import { Button, IconButton } from '../../ui/button';
 import { EmptyState, IconIllustration } from '../../ui/empty-state';
 import { Screen, ScrollScreen, useContentPadding } from '../../ui/screen';
-import { Sheet } from '../../ui/sheet';
+import { useSetSheet } from '../../ui/sheet-host';
 import { NoteCard } from './note-card';
 import { getTagIcon, TAG_OPTIONS } from './note-tags';
+
+const FILTER_OPTIONS = [
+  { value: null, label: 'All notes', icon: 'filter' } as const,
+  ...TAG_OPTIONS,
+];
 
 function EntryCard({ entry, today }: { entry: NoteEntry; today: LocalDate }): ReactNode {
   const { id, source, date, tag, text } = entry;
@@ -50,7 +55,12 @@ const NotesScreen = observer(function NotesScreen({ event }: { event?: RaceEvent
   const hasBottomBar = event !== undefined;
   const padding = useContentPadding({ hasBottomBar });
   const [tag, setTag] = useState<NoteTag | null>(null);
-  const [isFiltering, setIsFiltering] = useState(false);
+  const setSheet = useSetSheet();
+  const filterActions = FILTER_OPTIONS.map(({ value, ...option }) => ({
+    ...option,
+    isSelected: value === tag,
+    onPress: () => setTag(value),
+  }));
   const entries = notes.listEntries(tag);
   const addNote = (): void =>
     router.navigate({ pathname: '/note', params: { eventId: event?.id } });
@@ -65,7 +75,7 @@ const NotesScreen = observer(function NotesScreen({ event }: { event?: RaceEvent
             icon="filter"
             label="Filter by tag"
             variant={tag ? 'strong' : 'surface'}
-            onPress={() => setIsFiltering(true)}
+            onPress={() => setSheet(<MenuSheet title="Filter by tag" actions={filterActions} />)}
           />
           <IconButton icon="add" label="New note" variant="primary" onPress={addNote} />
         </>
@@ -85,55 +95,40 @@ const NotesScreen = observer(function NotesScreen({ event }: { event?: RaceEvent
       />
     ) : null;
 
+  if (entries.length === 0) {
+    return (
+      <ScrollScreen header={header} hasBottomBar={hasBottomBar}>
+        {eventNotesCard}
+        <EmptyState
+          illustration={<IconIllustration name={getTagIcon(tag)} />}
+          title={tag ? `No ${tag} notes` : 'No notes yet'}
+          message={
+            tag
+              ? 'Nothing has this tag so far.'
+              : 'Niggles, massages, meals, travel: jot down what helps or hinders your recovery.'
+          }
+        >
+          {tag ? (
+            <Button label="Show all notes" variant="surface" onPress={() => setTag(null)} />
+          ) : (
+            <Button label="Add a note" icon="add" onPress={addNote} />
+          )}
+        </EmptyState>
+      </ScrollScreen>
+    );
+  }
   return (
-    <>
-      {entries.length === 0 ? (
-        <ScrollScreen header={header} hasBottomBar={hasBottomBar}>
-          {eventNotesCard}
-          <EmptyState
-            illustration={<IconIllustration name={getTagIcon(tag)} />}
-            title={tag ? `No ${tag} notes` : 'No notes yet'}
-            message={
-              tag
-                ? 'Nothing has this tag so far.'
-                : 'Niggles, massages, meals, travel: jot down what helps or hinders your recovery.'
-            }
-          >
-            {tag ? (
-              <Button label="Show all notes" variant="surface" onPress={() => setTag(null)} />
-            ) : (
-              <Button label="Add a note" icon="add" onPress={addNote} />
-            )}
-          </EmptyState>
-        </ScrollScreen>
-      ) : (
-        <Screen header={header}>
-          <FlashList
-            data={entries}
-            extraData={today}
-            keyExtractor={({ id }) => id}
-            renderItem={({ item }) => <EntryCard entry={item} today={today} />}
-            maintainVisibleContentPosition={{ disabled: true }}
-            contentContainerStyle={padding}
-            ListHeaderComponent={eventNotesCard}
-          />
-        </Screen>
-      )}
-      {isFiltering && (
-        <Sheet title="Filter by tag" onClosed={() => setIsFiltering(false)}>
-          <ActionList
-            actions={[
-              { value: null, label: 'All notes', icon: 'filter' } as const,
-              ...TAG_OPTIONS,
-            ].map(({ value, ...option }) => ({
-              ...option,
-              isSelected: value === tag,
-              onPress: () => setTag(value),
-            }))}
-          />
-        </Sheet>
-      )}
-    </>
+    <Screen header={header}>
+      <FlashList
+        data={entries}
+        extraData={today}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <EntryCard entry={item} today={today} />}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={padding}
+        ListHeaderComponent={eventNotesCard}
+      />
+    </Screen>
   );
 });
 

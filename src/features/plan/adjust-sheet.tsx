@@ -42,9 +42,15 @@ interface PercentControlProps {
   text: string;
   caption: string;
   onChange: (text: string) => void;
+  onFocusChange: (isFocused: boolean) => void;
 }
 
-function PercentControl({ text, caption, onChange }: PercentControlProps): ReactNode {
+function PercentControl({
+  text,
+  caption,
+  onChange,
+  onFocusChange,
+}: PercentControlProps): ReactNode {
   const { min, max, step, format, errorMessage } = PERCENT_FIELD;
   const value = readField(PERCENT_FIELD, text);
   return (
@@ -56,6 +62,7 @@ function PercentControl({ text, caption, onChange }: PercentControlProps): React
         value={text}
         error={value === null ? errorMessage : undefined}
         onChange={onChange}
+        onFocusChange={onFocusChange}
       />
       <Text variant="caption" align="center">
         {caption}
@@ -77,13 +84,7 @@ function PercentControl({ text, caption, onChange }: PercentControlProps): React
   );
 }
 
-export function AdjustSheet({
-  week,
-  onClosed,
-}: {
-  week: DateRange;
-  onClosed: () => void;
-}): ReactNode {
+export function AdjustSheet({ week }: { week: DateRange }): ReactNode {
   const model = useEventModel();
   const { sessions } = useStores();
   // Read once, so that the preview does not compound while the sheet closes after Apply.
@@ -95,6 +96,7 @@ export function AdjustSheet({
     raceFreshness: model.raceFreshness,
   }));
   const [scope, setScope] = useState<AdjustmentScope>('week');
+  const [isTyping, setIsTyping] = useState(false);
   const [sport, setSport] = useState<Sport | null>(null);
   const [percentText, setPercentText] = useState(PERCENT_FIELD.format(PERCENT_FIELD.startValue));
 
@@ -113,7 +115,7 @@ export function AdjustSheet({
   return (
     <Sheet
       title="Adjust workload"
-      onClosed={onClosed}
+      isTyping={isTyping}
       footer={
         <SheetSubmit
           label="Apply"
@@ -134,6 +136,7 @@ export function AdjustSheet({
           text={percentText}
           caption={`${formatQuantity(before.length, 'session')} · ${formatDateRange(adjustment.range)}`}
           onChange={setPercentText}
+          onFocusChange={setIsTyping}
         />
       )}
       {event.sports.length > 1 && (

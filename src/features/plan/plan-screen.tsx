@@ -15,6 +15,7 @@ import { useEventModel, useStores } from '../../stores/store-context';
 import { Button, IconButton } from '../../ui/button';
 import { Column } from '../../ui/layout';
 import { Screen, useContentPadding } from '../../ui/screen';
+import { useSetSheet } from '../../ui/sheet-host';
 import { SwipePager } from '../../ui/swipe-pager';
 import { MIN_TARGET_SIZE, SPACING } from '../../ui/theme/metrics';
 import { useIsCompact } from '../../ui/theme/use-is-compact';
@@ -35,14 +36,14 @@ export const PlanScreen = observer(function PlanScreen(): ReactNode {
   const listRef = useRef<FlashListRef<LocalDate>>(null);
   // Null follows the clock, so the plan moves on by itself at midnight.
   const [selectedDate, setSelectedDate] = useState<LocalDate | null>(null);
-  const [isAdjusting, setIsAdjusting] = useState(false);
+  const setSheet = useSetSheet();
 
   const defaultDate = getEarlierDate(getLaterDate(today, event.planStartDate), event.eventDate);
   const week = getWeekRange(selectedDate ?? defaultDate, settings.current.weekStart);
   const paging = {
     hasPrevious: week.startDate > browsableRange.startDate,
     hasNext: week.endDate < browsableRange.endDate,
-    onTurn(direction: 1 | -1): void {
+    onPageChange(direction: 1 | -1): void {
       setSelectedDate(addDays(week.startDate, 3 + 7 * direction));
       listRef.current?.scrollToOffset({ offset: 0, animated: false });
     },
@@ -51,7 +52,7 @@ export const PlanScreen = observer(function PlanScreen(): ReactNode {
     label: 'Adjust week',
     icon: 'adjust',
     variant: 'surface',
-    onPress: () => setIsAdjusting(true),
+    onPress: () => setSheet(<AdjustSheet week={week} />),
   } as const;
   const adjustButton = isCompact ? (
     <IconButton {...adjustProps} />
@@ -82,7 +83,6 @@ export const PlanScreen = observer(function PlanScreen(): ReactNode {
           />
         </Column>
       )}
-      {isAdjusting && <AdjustSheet week={week} onClosed={() => setIsAdjusting(false)} />}
     </Screen>
   );
 });

@@ -59,7 +59,7 @@ test('shows an unlogged past session as missed', async () => {
 
   await pressButton('Previous week');
 
-  expect(screen.getByRole('button', { name: /^Long ride.*Missed$/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Long ride, Missed/ })).toBeOnTheScreen();
 });
 
 test('moves a session to another day', async () => {
@@ -186,7 +186,7 @@ describe('adjusting', () => {
     await openPlan();
     await pressButton('Adjust week');
 
-    fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+    fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
       nativeEvent: { actionName: 'decrement' },
     });
 

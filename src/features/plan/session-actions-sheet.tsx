@@ -11,7 +11,7 @@ import { getLastSessionDate } from '../../domain/input/session-form';
 import { isPending, isUnplanned, type Session } from '../../domain/model/session';
 import { formatRelativeDate } from '../../domain/text/format-date';
 import { getSessionTitle } from '../../domain/text/session-labels';
-import type { Undo } from '../../stores/data-store';
+import type { Undo } from '../../domain/model/undo';
 import { useStores } from '../../stores/store-context';
 import { ActionList, type SheetAction } from '../../ui/action-list';
 import { Chips } from '../../ui/fields/chips';
@@ -56,13 +56,7 @@ function DayChoice({ session, isCompleted, onSelect }: DayChoiceProps): ReactNod
   );
 }
 
-export function SessionActionsSheet({
-  session,
-  onClosed,
-}: {
-  session: Session;
-  onClosed: () => void;
-}): ReactNode {
+export function SessionActionsSheet({ session }: { session: Session }): ReactNode {
   const { sessions, clock } = useStores();
   const { runWrite } = useWrite();
   const [step, setStep] = useState<'actions' | 'move' | 'duplicate'>('actions');
@@ -101,7 +95,7 @@ export function SessionActionsSheet({
   };
 
   return (
-    <Sheet title={sheetTitles[step]} onClosed={onClosed}>
+    <Sheet title={sheetTitles[step]}>
       {step === 'actions' && <ActionList actions={actions} />}
       {step === 'move' && (
         <DayChoice

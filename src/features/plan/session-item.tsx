@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { observer } from 'mobx-react-lite';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { SessionRow } from '../../components/session-row';
 import { showUndoToast, useWrite } from '../../components/use-write';
 import { useDependencies } from '../../dependencies';
@@ -9,6 +9,7 @@ import { outlineWorkout, summarizeOutline } from '../../domain/plan/workout-outl
 import { getSessionState } from '../../domain/sessions/session-state';
 import { getSessionTitle } from '../../domain/text/session-labels';
 import { useStores } from '../../stores/store-context';
+import { useSetSheet } from '../../ui/sheet-host';
 import { SessionActionsSheet } from './session-actions-sheet';
 
 interface SessionItemProps {
@@ -24,9 +25,8 @@ export const SessionItem = observer(function SessionItem({
   const { sessions, events, settings, clock } = useStores();
   const { triggerHaptic } = useDependencies();
   const { runWrite } = useWrite();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const isEditable =
-    session.kind !== 'recovery' && !sessions.isReadOnly(session.eventId, clock.today);
+  const setSheet = useSetSheet();
+  const isEditable = session.kind !== 'recovery' && !sessions.isReadOnly(session, clock.today);
   const title = getSessionTitle(session);
 
   function openEditor(): void {
@@ -48,7 +48,7 @@ export const SessionItem = observer(function SessionItem({
 
   function openActions(): void {
     triggerHaptic('selection');
-    setIsSheetOpen(true);
+    setSheet(<SessionActionsSheet session={session} />);
   }
 
   // One tap must not discard values that were typed or imported, so those open the editor.
@@ -60,19 +60,14 @@ export const SessionItem = observer(function SessionItem({
       ? outlineWorkout(session.kind, session.workoutType, session.plannedMinutes ?? 0)
       : [];
   return (
-    <>
-      <SessionRow
-        session={session}
-        state={getSessionState(session, clock.today, events.activeEventId)}
-        distanceUnit={settings.current.distanceUnit}
-        outline={summarizeOutline(steps)}
-        onPress={openEditor}
-        onLongPress={isEditable ? openActions : undefined}
-        onToggle={isEditable ? handleToggle : undefined}
-      />
-      {isSheetOpen && (
-        <SessionActionsSheet session={session} onClosed={() => setIsSheetOpen(false)} />
-      )}
-    </>
+    <SessionRow
+      session={session}
+      state={getSessionState(session, clock.today, events.activeEventId)}
+      distanceUnit={settings.current.distanceUnit}
+      outline={summarizeOutline(steps)}
+      onPress={openEditor}
+      onLongPress={isEditable ? openActions : undefined}
+      onToggle={isEditable ? handleToggle : undefined}
+    />
   );
 });

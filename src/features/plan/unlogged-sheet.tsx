@@ -14,7 +14,7 @@ import { Row } from '../../ui/layout';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 
-export function UnloggedSheet({ onClosed }: { onClosed: () => void }): ReactNode {
+export function UnloggedSheet(): ReactNode {
   const model = useEventModel();
   const { sessions, settings } = useStores();
   const [unloggedSessions] = useState(() =>
@@ -32,7 +32,6 @@ export function UnloggedSheet({ onClosed }: { onClosed: () => void }): ReactNode
   return (
     <Sheet
       title="Log past sessions"
-      onClosed={onClosed}
       footer={
         <SheetSubmit
           label={`Log ${doneCount} done, ${skippedIds.length} skipped`}

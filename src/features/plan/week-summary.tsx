@@ -10,23 +10,25 @@ import { Column, Divider, Row } from '../../ui/layout';
 import { Stat } from '../../ui/stat';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme/metrics';
+import { useChangeAnnouncement } from '../../ui/use-change-announcement';
 import { describeWeek } from './describe-week';
 
 interface WeekSummaryProps {
   week: DateRange;
   hasPrevious: boolean;
   hasNext: boolean;
-  onTurn: (direction: 1 | -1) => void;
+  onPageChange: (direction: 1 | -1) => void;
 }
 
 export const WeekSummary = observer(function WeekSummary({
   week,
   hasPrevious,
   hasNext,
-  onTurn,
+  onPageChange,
 }: WeekSummaryProps): ReactNode {
   const model = useEventModel();
   const totals = model.computeTotals(week);
+  useChangeAnnouncement(formatDateRange(week));
   const year = week.endDate.slice(0, 4);
   return (
     <Column gap="sm" style={{ paddingBottom: SPACING.md }}>
@@ -37,9 +39,9 @@ export const WeekSummary = observer(function WeekSummary({
             label="Previous week"
             variant="plain"
             isDisabled={!hasPrevious}
-            onPress={() => onTurn(-1)}
+            onPress={() => onPageChange(-1)}
           />
-          <Column isFlexible aria-live="polite">
+          <Column isFlexible>
             <Text variant="heading" align="center" role="heading">
               {formatDateRange(week)}
               {!model.today.startsWith(year) && ` ${year}`}
@@ -54,7 +56,7 @@ export const WeekSummary = observer(function WeekSummary({
             label="Next week"
             variant="plain"
             isDisabled={!hasNext}
-            onPress={() => onTurn(1)}
+            onPress={() => onPageChange(1)}
           />
         </Row>
         <Divider />

@@ -23,7 +23,7 @@ export const TaperOutcome = observer(function TaperOutcome({
     {
       label: 'Reduction',
       value: formatPercent(taperOutcome.reductionAchievedPct),
-      caption: `${event.reductionPct}% planned`,
+      caption: `${formatPercent(taperOutcome.reductionPlannedPct)} planned`,
     },
     {
       label: 'Compliance',
@@ -33,7 +33,7 @@ export const TaperOutcome = observer(function TaperOutcome({
     {
       label: 'Freshness',
       value: raceFreshness === null ? '—' : formatSigned(raceFreshness),
-      caption: 'race morning',
+      caption: taperOutcome.isLogged ? 'race morning' : 'race week not logged',
     },
     {
       label: 'Readiness',

@@ -38,7 +38,7 @@ export const FreshnessTrend = observer(function FreshnessTrend({ dates }: TrendP
   const notes = [
     EXPLANATION,
     raceValue !== undefined && trainingData.dataPointCount >= MIN_DATA_POINTS && FORECAST_NOTE,
-    !isFreshnessReliable && UNLOGGED_NOTE,
+    !isFreshnessReliable && model.event.isActive && UNLOGGED_NOTE,
     model.isFitnessMostlyEstimated && BASELINE_NOTE,
   ];
 

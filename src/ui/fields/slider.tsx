@@ -1,5 +1,5 @@
 import { scaleLinear } from 'd3-scale';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
 import { useDependencies } from '../../dependencies';
 import { MIN_TARGET_SIZE, RADIUS, SPACING } from '../theme/metrics';
@@ -37,6 +37,7 @@ export function Slider({
   const { colors } = usePalette();
   const { triggerHaptic } = useDependencies();
   const { width, onLayout } = useMeasuredWidth(2 * SPACING.lg);
+  const originXRef = useRef(0);
   const toX = scaleLinear([min, max], [THUMB_SIZE / 2, width - THUMB_SIZE / 2]).clamp(true);
 
   function changeValue(nextValue: number): void {
@@ -45,14 +46,23 @@ export function Slider({
     onChange(nextValue);
   }
 
-  function handleTouch({ nativeEvent }: GestureResponderEvent): void {
-    changeValue(Math.round(toX.invert(nativeEvent.locationX) / step) * step);
+  // Uses pageX: Android measures locationX against whichever view the finger has drifted onto.
+  function handleMove({ nativeEvent }: GestureResponderEvent): void {
+    changeValue(Math.round(toX.invert(nativeEvent.pageX - originXRef.current) / step) * step);
+  }
+
+  /** Returning true stops a native ancestor from intercepting the touch on Android. */
+  function handleGrant(event: GestureResponderEvent): boolean {
+    originXRef.current = event.nativeEvent.pageX - event.nativeEvent.locationX;
+    handleMove(event);
+    return true;
   }
 
   return (
     <View
       accessible
-      role="slider"
+      // iOS gives role="slider" no trait.
+      accessibilityRole="adjustable"
       aria-label={label}
       aria-valuemin={min}
       aria-valuemax={max}
@@ -65,8 +75,8 @@ export function Slider({
       onLayout={onLayout}
       onStartShouldSetResponder={() => true}
       onResponderTerminationRequest={() => false}
-      onResponderGrant={handleTouch}
-      onResponderMove={handleTouch}
+      onResponderGrant={handleGrant}
+      onResponderMove={handleMove}
       style={{ height: MIN_TARGET_SIZE, justifyContent: 'center' }}
     >
       <View style={{ ...TRACK_STYLE, width, backgroundColor: colors.border }} />

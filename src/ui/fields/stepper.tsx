@@ -11,7 +11,7 @@ import { FieldError } from './field-error';
 
 export interface StepperProps extends Pick<
   TextInputProps,
-  'value' | 'onChangeText' | 'onBlur' | 'keyboardType' | 'placeholder'
+  'value' | 'onChangeText' | 'onFocus' | 'onBlur' | 'keyboardType' | 'placeholder'
 > {
   label: string;
   /** Names the control for a screen reader when `label` needs its context. */
@@ -95,11 +95,15 @@ const styles = StyleSheet.create(({ colors, typography }) => ({
     fontFamily: typography.figure.fontFamily,
     fontSize: typography.figure.fontSize,
     width: 98,
-    height: MIN_TARGET_SIZE,
+    minHeight: MIN_TARGET_SIZE,
     padding: 0,
     textAlign: 'center',
     color: colors.textPrimary,
   },
-  prominent: { fontSize: typography.hero.fontSize, width: 180, height: typography.hero.lineHeight },
+  prominent: {
+    fontSize: typography.hero.fontSize,
+    width: 180,
+    minHeight: typography.hero.lineHeight,
+  },
   invalid: { color: colors.danger },
 }));

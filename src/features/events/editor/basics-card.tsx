@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { FormDateField, FormTextField } from '../../../components/form/form-fields';
@@ -8,10 +8,10 @@ import { applyRaceType } from '../../../domain/input/event-form-values';
 import { RACE_TYPES, type RaceType } from '../../../domain/model/event';
 import { RACE_PRESETS } from '../../../domain/plan/race-types';
 import { formatCountdown } from '../../../domain/text/format-date';
-import { ActionList } from '../../../ui/action-list';
+import { MenuSheet } from '../../../ui/action-list';
 import { Card } from '../../../ui/card';
 import { SelectField } from '../../../ui/fields/select-field';
-import { Sheet } from '../../../ui/sheet';
+import { useSetSheet } from '../../../ui/sheet-host';
 import { useEventForm } from './use-event-form';
 
 const SUGGESTED_LEAD_DAYS = 28;
@@ -26,50 +26,42 @@ function describeRaceType(raceType: RaceType): string {
 export function BasicsCard({ today }: { today: LocalDate }): ReactNode {
   const { control, getValues, updateValues } = useEventForm();
   const [raceType, eventDate] = useWatch({ control, name: ['raceType', 'eventDate'] });
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const setSheet = useSetSheet();
 
   function openSheet(): void {
     Keyboard.dismiss();
-    setIsSheetOpen(true);
+    const actions = RACE_TYPES.map((type) => ({
+      label: RACE_PRESETS[type].label,
+      detail: describeRaceType(type),
+      isSelected: type === raceType,
+      onPress: () => updateValues(applyRaceType(getValues(), type)),
+    }));
+    setSheet(<MenuSheet title="Race type" actions={actions} />);
   }
 
   return (
-    <>
-      <Card>
-        <FormTextField
-          name="name"
-          label="Name"
-          placeholder="What are you training for?"
-          autoCapitalize="words"
-        />
-        <FormDateField
-          name="eventDate"
-          label="Date"
-          hint={eventDate ? formatCountdown(eventDate, today) : undefined}
-          range={getEventDateRange(today)}
-          initialDate={addDays(today, SUGGESTED_LEAD_DAYS)}
-        />
-        <SelectField
-          label="Race type"
-          hint="Fills in a typical taper"
-          icon="expand"
-          placeholder="Custom"
-          value={RACE_PRESETS[raceType].label}
-          onPress={openSheet}
-        />
-      </Card>
-      {isSheetOpen && (
-        <Sheet title="Race type" onClosed={() => setIsSheetOpen(false)}>
-          <ActionList
-            actions={RACE_TYPES.map((type) => ({
-              label: RACE_PRESETS[type].label,
-              detail: describeRaceType(type),
-              isSelected: type === raceType,
-              onPress: () => updateValues(applyRaceType(getValues(), type)),
-            }))}
-          />
-        </Sheet>
-      )}
-    </>
+    <Card>
+      <FormTextField
+        name="name"
+        label="Name"
+        placeholder="What are you training for?"
+        autoCapitalize="words"
+      />
+      <FormDateField
+        name="eventDate"
+        label="Date"
+        hint={eventDate ? formatCountdown(eventDate, today) : undefined}
+        range={getEventDateRange(today)}
+        initialDate={addDays(today, SUGGESTED_LEAD_DAYS)}
+      />
+      <SelectField
+        label="Race type"
+        hint="Fills in a typical taper"
+        icon="expand"
+        placeholder="Custom"
+        value={RACE_PRESETS[raceType].label}
+        onPress={openSheet}
+      />
+    </Card>
   );
 }

@@ -66,11 +66,8 @@ export const EventEditorScreen = observer(function EventEditorScreen(): ReactNod
   const isRestart = mode === 'restart';
   const { today } = clock;
   // Read once: the preview must not count the event twice while the editor closes after a save.
-  const [storedContext] = useState(() => fitness.getPreviewContext(eventId));
-  const context = useMemo(
-    () => ({ ...storedContext, isRestart, today }),
-    [storedContext, isRestart, today],
-  );
+  const [storedContext] = useState(() => fitness.getPreviewContext(eventId, isRestart));
+  const context = useMemo(() => ({ ...storedContext, today }), [storedContext, today]);
   const event = context.stored?.event;
   const schemas = useMemo(
     () =>
@@ -89,7 +86,7 @@ export const EventEditorScreen = observer(function EventEditorScreen(): ReactNod
   const { runWrite, closeEditor } = useEditor(form.formState.isDirty);
 
   async function createEvent(draft: EventDraft): Promise<void> {
-    const isActive = await askWhetherToActivate(events.groups.active, today, showDialog);
+    const isActive = await askWhetherToActivate(events.all, today, showDialog);
     if (isActive === null) return;
     const createdId = await events.createEvent(draft, isActive);
     triggerHaptic('success');

@@ -15,7 +15,8 @@ function BaseDaysSwitch({ context, schema }: PlanSectionProps): ReactNode {
   const { updateValues } = useEventForm();
   const { fields } = usePlanFields(schema);
   const { stored, today, isRestart } = context;
-  if (!fields || (stored && !isRestart && hasPlanStarted(stored, today))) return null;
+  if (!fields || (stored && !isRestart && hasPlanStarted(stored, fields.eventDate, today)))
+    return null;
   const baseDayCount = countDaysBetween(today, getBuildStartDate(fields));
   if (baseDayCount <= 0) return null;
   return (

@@ -13,6 +13,7 @@ import { TextButton } from '../../../ui/button';
 import { Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
 import { SPACING } from '../../../ui/theme/metrics';
+import { useChangeAnnouncement } from '../../../ui/use-change-announcement';
 import { useEventForm } from './use-event-form';
 import { usePlanFields, type PlanSectionProps } from './use-plan-fields';
 
@@ -39,12 +40,14 @@ export function TaperSuggestion({ context, schema }: PlanSectionProps): ReactNod
   // The explanation is shown only while the form still holds the values that it describes.
   const [explanation, setExplanation] = useState<{ text: string; fieldsKey: string } | null>(null);
 
+  useChangeAnnouncement(explanation?.text ?? '');
+
   function applySuggestion(): void {
-    if (!fields) {
-      setExplanation({
-        text: 'Set the date and your usual training first, and fix any field marked in red.',
-        fieldsKey: JSON.stringify(null),
-      });
+    if (!fields || context.isMostlyUnlogged) {
+      const text = fields
+        ? 'Log last week’s sessions first. Unlogged ones count as rest.'
+        : 'Set the date and your usual training first, and fix any field with a warning.';
+      setExplanation({ text, fieldsKey: JSON.stringify(fields) });
       return;
     }
     const target = fitness.targetFreshness;
@@ -69,9 +72,7 @@ export function TaperSuggestion({ context, schema }: PlanSectionProps): ReactNod
         <TextButton label="Suggest for me" haptic="selection" onPress={applySuggestion} />
       </Row>
       {explanation?.fieldsKey === JSON.stringify(fields) && (
-        <Text variant="caption" aria-live="polite">
-          {explanation.text}
-        </Text>
+        <Text variant="caption">{explanation.text}</Text>
       )}
     </>
   );

@@ -102,6 +102,7 @@ export function TrainingCard(): ReactNode {
   return (
     <Card title="Usual training per week">
       <Chips
+        columnCount={4}
         label="Sports"
         options={SPORT_OPTIONS}
         selection={sports}

@@ -4,7 +4,11 @@ import { FormDateField } from '../../../components/form/form-fields';
 import { toKindOptions } from '../../../components/sport-icons';
 import { getLaterDate } from '../../../domain/dates/local-date';
 import { NUMBER_FIELDS } from '../../../domain/input/number-fields';
-import { getLastSessionDate, type SessionFormValues } from '../../../domain/input/session-form';
+import {
+  convertDistanceText,
+  getLastSessionDate,
+  type SessionFormValues,
+} from '../../../domain/input/session-form';
 import type { RaceEvent } from '../../../domain/model/event';
 import { listWorkoutTypes } from '../../../domain/model/session';
 import { ACTIVITY_KINDS, SESSION_KINDS, type SessionKind } from '../../../domain/model/sport';
@@ -26,7 +30,8 @@ export function SessionBasicsCard({
   event: RaceEvent | null;
   isNew: boolean;
 }): ReactNode {
-  const { today } = useStores().clock;
+  const { clock, settings } = useStores();
+  const { today } = clock;
   const { control, getValues, setValue } = useFormContext<SessionFormValues>();
   const { field: kindField, fieldState: kindState } = useController({ control, name: 'kind' });
   const [hasPlan, date] = useWatch({ control, name: ['hasPlan', 'date'] });
@@ -45,6 +50,7 @@ export function SessionBasicsCard({
   function selectKind(kind: SessionKind): void {
     const workoutType = getValues('workoutType');
     if (workoutType && !listWorkoutTypes(kind).includes(workoutType)) setValue('workoutType', null);
+    setValue('distance', convertDistanceText(getValues(), kind, settings.current.distanceUnit));
     fillEmptyFields(hasPlan);
     kindField.onChange(kind);
   }

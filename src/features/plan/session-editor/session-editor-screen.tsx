@@ -4,6 +4,7 @@ import { NotFoundScreen } from '../../../components/navigation';
 import { isLocalDate } from '../../../domain/dates/local-date';
 import { WORKOUT_RPE } from '../../../domain/model/session';
 import { NUMBER_FIELDS } from '../../../domain/input/number-fields';
+import { listMainSports, toPlanSettings } from '../../../domain/plan/plan-settings';
 import type { SessionDraft } from '../../../domain/sessions/edit-session';
 import type { RootStore } from '../../../stores/root-store';
 import { useStores } from '../../../stores/store-context';
@@ -61,11 +62,16 @@ function resolveRoute(
   }
   const event = events.findEvent(params.eventId) ?? null;
   const date = params.date !== undefined && isLocalDate(params.date) ? params.date : clock.today;
+  const race = event ?? events.all.find(({ eventDate }) => eventDate === date);
   const isLogged = params.mode === 'log' || !event || date < clock.today || date >= event.eventDate;
   return {
     session: null,
     event,
-    initialDraft: createDraft(event?.sports.at(-1) ?? 'run', date, isLogged),
+    initialDraft: createDraft(
+      (race && listMainSports(toPlanSettings(race)).at(-1)) ?? 'run',
+      date,
+      isLogged,
+    ),
   };
 }
 
@@ -75,7 +81,7 @@ export function SessionEditorScreen(): ReactNode {
   const [props] = useState(() => resolveRoute(params, stores));
   if (!props) return <NotFoundScreen />;
   const { session } = props;
-  if (session && stores.sessions.isReadOnly(session.eventId, stores.clock.today))
+  if (session && stores.sessions.isReadOnly(session, stores.clock.today))
     return <ReadOnlySession session={session} />;
   return <SessionForm {...props} />;
 }

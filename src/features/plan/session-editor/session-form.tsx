@@ -16,7 +16,7 @@ import type { RaceEvent } from '../../../domain/model/event';
 import type { Session } from '../../../domain/model/session';
 import type { SessionDraft } from '../../../domain/sessions/edit-session';
 import { getSessionTitle } from '../../../domain/text/session-labels';
-import type { Undo } from '../../../stores/data-store';
+import type { Undo } from '../../../domain/model/undo';
 import { useStores } from '../../../stores/store-context';
 import { Card } from '../../../ui/card';
 import { FormScreen } from '../../../ui/form-screen';
