@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { chooseFiles, downloadFile } from './support/files';
+import { chooseFiles, downloadBackup } from './support/files';
 import {
   expect,
   fillField,
@@ -42,7 +42,7 @@ test('imports, undoes, backs up, erases and restores, across restarts', async ({
   await pressButton(page, /^Import training/);
   await importLog(page);
   await openApp(page, {}, '/settings');
-  const backup = await downloadFile(page, /^Back up now/);
+  const backup = await downloadBackup(page);
   await expect(getText(page, 'Last backup: Today')).toBeVisible();
 
   await pressButton(page, 'Erase all data');

@@ -1,3 +1,6 @@
+import { addDays, listDates } from '../src/domain/dates/local-date';
+import { getWeekday } from '../src/domain/dates/week';
+import { chooseFiles } from './support/files';
 import {
   confirmAndCreate,
   fillEvent,
@@ -52,6 +55,66 @@ test('a first marathon, from an empty app to the review', async ({ page }) => {
   await reopenOn(page, '2027-04-19');
   await reviewRace(page, '4:12:05', 'Good');
   await expect(getControl(page, /^Compliance 100%/, 'group')).toBeVisible();
+});
+
+const USUAL_WEEK = [
+  '',
+  'Run,50,6',
+  'Ride,75,5',
+  'Swim,60,5',
+  'Swim,45,4',
+  'Ride,180,4',
+  'Run,100,4',
+];
+
+function createLogFile(endDate: string, weekCount: number) {
+  const rows = listDates({ startDate: addDays(endDate, 1 - 7 * weekCount), endDate })
+    .filter((date) => USUAL_WEEK[getWeekday(date)] !== '')
+    .map((date) => `${date},${USUAL_WEEK[getWeekday(date)]}`);
+  return { name: 'log.csv', content: ['Date,Sport,Duration,RPE', ...rows].join('\n') };
+}
+
+test('a half-distance triathlon with imported history and a cold in race week', async ({
+  page,
+}) => {
+  await openApp(page, { today: '2027-05-10' });
+  await pressButton(page, 'Import past training');
+  await chooseFiles(page, 'Choose files', [createLogFile('2027-05-09', 10)]);
+  await pressButton(page, 'Import 60 activities');
+  await pressButton(page, 'Done');
+  await fillEvent(page, {
+    name: 'Lakeside 70.3',
+    date: '2027-06-06',
+    raceType: 'Half-distance triathlon',
+  });
+  await pressButton(page, 'Use my last 6 weeks');
+  await expect(getControl(page, 'Bike per week', 'textbox')).toHaveValue('4h 15');
+  await confirmAndCreate(page);
+  await expect(getText(page, 'On track')).toBeVisible();
+
+  await reopenOn(page, '2027-06-01');
+  await logPastSessions(page);
+  await saveCheckIn(page, () => getControl(page, 'I feel ill', 'switch').click());
+  await expect(getText(page, /Don’t race with a fever/)).toBeVisible();
+  await pressButton(page, 'Skip today’s training');
+  await pressButton(page, 'Apply');
+  await expect(getText(page, 'Plan updated')).toBeVisible();
+
+  await reopenOn(page, '2027-06-02');
+  await saveCheckIn(page, () => selectOption(page, /^Energy 4/));
+  await expect(getText(page, /After 1 day ill, take 1 easy day/)).toBeVisible();
+  await pressButton(page, 'Make those days easy');
+  await pressButton(page, 'Apply');
+  await expect(getControl(page, /^Easy ride/)).toBeVisible();
+
+  await reopenOn(page, '2027-06-06');
+  await logPastSessions(page);
+  await expect(getText(page, 'The work is done. Go and enjoy it.')).toBeVisible();
+
+  await reopenOn(page, '2027-06-07');
+  await reviewRace(page, '5:41:20', 'Flat');
+  await pressButton(page, 'Compare tapers');
+  await expect(getControl(page, /On race morning: Lakeside 70.3 \+\d+/, 'img')).toBeVisible();
 });
 
 test('a strength meet, from an empty app to racing again', async ({ page }) => {

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { AppState } from '../support/app-state';
-import { chooseFiles, downloadFile, type UploadedFile } from '../support/files';
+import { chooseFiles, downloadBackup, type UploadedFile } from '../support/files';
 import { getControl, getText, pressButton, selectOption } from '../support/fixtures';
 import { createPress } from './screen-states';
 
@@ -59,7 +59,7 @@ async function startSlowImport(page: Page) {
 }
 
 async function previewEarlierBackup(page: Page) {
-  const backup = await downloadFile(page, /^Back up now/);
+  const backup = await downloadBackup(page);
   await pressButton(page, /^Import training/);
   await prepareImport([WEEK_LOG], importReviewed, createPress('Done'))(page);
   await pressButton(page, 'Restore from a backup');
@@ -127,7 +127,7 @@ export const DATA_STATES: AppState[] = [
     name: 'settings-backed-up',
     scenario: 'mid-taper',
     path: '/settings',
-    prepare: (page) => downloadFile(page, /^Back up now/),
+    prepare: (page) => downloadBackup(page),
   },
   { name: 'restore-start', scenario: 'empty', path: '/restore' },
   {

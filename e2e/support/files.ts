@@ -21,11 +21,12 @@ export async function chooseFiles(page: Page, buttonName: string, files: Uploade
   );
 }
 
-/** Presses `buttonName`, and returns the file that it shares. */
-export async function downloadFile(page: Page, buttonName: RegExp): Promise<UploadedFile> {
+/** Makes a backup from Settings, and returns its file. */
+export async function downloadBackup(page: Page): Promise<UploadedFile> {
   const downloadEvent = page.waitForEvent('download');
-  await pressButton(page, buttonName);
+  await pressButton(page, 'Back up now');
   const download = await downloadEvent;
+  await pressButton(page, 'Yes, saved');
   const chunks = await (await download.createReadStream()).toArray();
   return { name: download.suggestedFilename(), content: Buffer.concat(chunks) };
 }

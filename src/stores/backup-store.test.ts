@@ -12,7 +12,7 @@ import { openTestStores } from '../../test/support/test-stores';
 import { MAX_BACKUP_BYTES } from '../formats/backup/backup-file';
 
 async function createBackupFile(stores) {
-  const shareFile = jest.fn(async () => {});
+  const shareFile = jest.fn(async () => true);
   await stores.backup.shareBackup(shareFile);
   return toPickedFile(buildTextFile(shareFile.mock.calls[0][0].content));
 }

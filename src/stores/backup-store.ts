@@ -1,4 +1,4 @@
-import type { Dependencies, PickedFile, SharedFile } from '../dependencies';
+import type { PickedFile, SharedFile } from '../dependencies';
 import {
   assertBackupSize,
   parseBackup,
@@ -23,14 +23,14 @@ export class BackupStore {
     private readonly events: EventStore,
   ) {}
 
-  /** Records the time only after `shareFile` has succeeded. */
-  async shareBackup(shareFile: Dependencies['shareFile']): Promise<void> {
+  /** Records the time only when `saveFile` resolves to true. */
+  async shareBackup(saveFile: (file: SharedFile) => Promise<boolean>): Promise<void> {
     const snapshot = await this.data.readSnapshot();
     const createdAt = this.clock.getNow().toISOString();
     // After a restore, this file is the last backup.
     const settings = [{ ...this.settings.current, lastBackupAt: createdAt }];
     const content = serializeBackup({ createdAt, tables: { ...snapshot, settings } });
-    await shareFile(this.createFile('backup', 'json', content));
+    if (!(await saveFile(this.createFile('backup', 'json', content)))) return;
     await this.settings.updateSettings({ lastBackupAt: createdAt });
   }
 

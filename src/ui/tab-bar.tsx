@@ -20,7 +20,7 @@ interface TabBarProps {
 }
 
 // iOS has no tab trait, and would read a tab as plain text.
-export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function TabBar({ tabs, selectedName, onSelect }: TabBarProps): ReactNode {
   const { bottom } = useSafeAreaInsets();

@@ -3,7 +3,6 @@ import { TextInput } from 'react-native';
 import { buildScenario } from '../../dev/scenarios/open-scenario';
 import { DependenciesContext, type Dialog, type PickedFile } from '../../src/dependencies';
 import { toLocalNoon } from '../../src/domain/dates/local-date';
-import { TAB_ROLE } from '../../src/ui/tab-bar';
 import { createSequentialId, TODAY } from './builders';
 import { openMemoryConnection, type MemoryConnection } from './memory-connection';
 
@@ -112,8 +111,12 @@ export const pressButton = (name: Name) => pressElement('button', name);
 export const selectOption = (name: Name) => pressElement('radio', name);
 export const toggleCheckbox = (name: Name) => pressElement('checkbox', name);
 export const toggleSwitch = (name: Name) => pressElement('switch', name);
-export const openTab = (name: Name) => pressElement(TAB_ROLE, name);
 export const openActiveEvent = () => pressButton(/Active · /);
+
+export async function openTab(name: string) {
+  await userEvent.press(screen.getByLabelText(name));
+  await settleApp();
+}
 
 export async function longPressButton(name: Name) {
   await userEvent.longPress(findControl('button', name));

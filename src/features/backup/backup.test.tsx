@@ -31,13 +31,16 @@ test.each([
   expect(dependencies.shareFile.mock.calls).toMatchObject([[{ name, mimeType }]]);
 });
 
-test('shows when the last backup was made', async () => {
-  await openSettings();
-  expect(screen.getByText('No backup yet')).toBeOnTheScreen();
+test.each([
+  ['Yes, saved', 'Last backup: Today'],
+  [null, 'No backup yet'],
+])('answering %p after the share sheet shows %p', async (answer, text) => {
+  const { answerDialog } = await openSettings();
 
-  await pressButton(/^Back up now/);
+  await pressButton('Back up now');
+  await answerDialog(answer);
 
-  expect(screen.getByText('Last backup: Today')).toBeOnTheScreen();
+  expect(screen.getByText(text)).toBeOnTheScreen();
 });
 
 test('says so when a backup cannot be shared', async () => {
