@@ -1,7 +1,7 @@
 import { test as baseTest, expect, type Page } from '@playwright/test';
 
 /** A Friday. The `mid-taper` scenario's race is then on Sunday 6 June. */
-export const TODAY = '2027-05-28';
+const TODAY = '2027-05-28';
 
 /** Fails any test that requests another origin or raises an uncaught error. */
 export const test = baseTest.extend({

@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 import type { Undo } from '../domain/model/undo';
 import { showToast } from '../ui/toasts';
 
-export const WRITE_FAILURE_MESSAGE = 'Couldn’t save';
+const WRITE_FAILURE_MESSAGE = 'Couldn’t save';
 export const WRITE_FAILURE_DETAIL =
   'Nothing was changed. Check that your phone has free storage, then try again.';
 

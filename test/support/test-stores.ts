@@ -4,8 +4,6 @@ import { openStores } from '../../src/stores/root-store';
 import { buildEventDraft, createSequentialId, TODAY } from './builders';
 import { openMemoryConnection, type MemoryConnection } from './memory-connection';
 
-export type TestStores = Awaited<ReturnType<typeof openTestStores>>;
-
 /** Opens the real stores, with the history loaded, on in-memory SQLite and a settable clock. */
 export async function openTestStores({
   today = TODAY,

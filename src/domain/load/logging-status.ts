@@ -14,7 +14,7 @@ export interface LoggingStatus {
 }
 
 const RECENT_DAYS = 7;
-export const LAPSE_DAYS = 28;
+const LAPSE_DAYS = 28;
 
 /** True when the athlete logged that day under another event, or the same sport as history. */
 function isLoggedElsewhere(session: Session, daySessions: readonly Session[]): boolean {

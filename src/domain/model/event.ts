@@ -28,7 +28,7 @@ export type TaperShape = (typeof TAPER_SHAPES)[number];
 export const RACE_RATINGS = ['flat', 'good', 'best'] as const;
 export type RaceRating = (typeof RACE_RATINGS)[number];
 
-export interface SportBaseline {
+interface SportBaseline {
   sport: Sport;
   weeklyMinutes: number;
   /** Null selects a weekend day. */

@@ -6,7 +6,7 @@ import { useMeasuredWidth } from '../use-measured-width';
 import { CARD_CHART_INSET, ChartFrame } from './chart-frame';
 import { AXIS_HEIGHT, HorizontalAxis } from './chart-marks';
 
-export interface BarPair {
+interface BarPair {
   label: string;
   /** Drawn as an outline. */
   target: number;
