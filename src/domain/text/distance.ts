@@ -5,7 +5,7 @@ import { formatDecimal, formatInteger } from './format-quantity';
 
 export type DisplayUnit = DistanceUnit | 'm';
 
-export const METERS_PER_UNIT: Record<DisplayUnit, number> = { m: 1, km: 1000, mi: 1609.344 };
+export const METERS_PER_UNIT = { m: 1, km: 1000, yd: 0.9144, mi: 1609.344 };
 
 export function getDisplayUnit(kind: SessionKind, distanceUnit: DistanceUnit): DisplayUnit {
   return kind === 'swim' ? 'm' : distanceUnit;

@@ -1,5 +1,6 @@
 import type { ActivityKind } from '../../../domain/model/sport';
-import { METERS_PER_UNIT, SECONDS_PER_HOUR } from '../units';
+import { METERS_PER_UNIT } from '../../../domain/text/distance';
+import { SECONDS_PER_HOUR } from '../units';
 import type { CsvConventions } from './infer-conventions';
 import { parseNumber } from './parse-number';
 import { DISTANCE_UNITS, findUnitSize } from './unit-words';

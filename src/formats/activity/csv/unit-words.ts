@@ -1,4 +1,5 @@
-import { METERS_PER_UNIT, SECONDS_PER_HOUR, SECONDS_PER_MINUTE } from '../units';
+import { METERS_PER_UNIT } from '../../../domain/text/distance';
+import { SECONDS_PER_HOUR, SECONDS_PER_MINUTE } from '../units';
 
 /** Pairs a pattern for one lowercase word with that unit's size in seconds or meters. */
 export type UnitTable = readonly (readonly [RegExp, number])[];
