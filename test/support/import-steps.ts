@@ -55,25 +55,3 @@ export function readAllRows(connection: MemoryConnection) {
     tables.map(({ name }) => [name, connection.queryRows(`select * from ${name} order by id`)]),
   );
 }
-
-/** Fails each statement of `write` in turn, calling `checkState` each time, until it succeeds. */
-export async function failEachStatement(
-  connection: MemoryConnection,
-  write: () => Promise<unknown>,
-  checkState: () => void,
-) {
-  for (let failingIndex = 0; ; failingIndex += 1) {
-    let statementCount = 0;
-    connection.onStatement = () => {
-      if (statementCount++ === failingIndex) throw new Error('disk I/O error');
-    };
-    const error = await write().then(
-      () => null,
-      (reason) => reason,
-    );
-    connection.onStatement = undefined;
-    if (error === null) return failingIndex;
-    expect(String(error)).toContain('disk I/O error');
-    checkState();
-  }
-}
