@@ -62,7 +62,7 @@ export function createEvent(
   };
 }
 
-/** A changed date regenerates the plan whatever `mode` is. A Done event's plan never changes. */
+/** A changed date regenerates the plan whatever `mode` is. Otherwise a Done event's plan stays. */
 export function updateEvent(
   state: EventsState,
   previous: RaceEvent,
@@ -73,7 +73,7 @@ export function updateEvent(
   const sessions = state.getEventSessions(previous.id);
   const stored = mode === 'restart' ? null : { event: previous, sessions };
   const isDateChanged = draft.eventDate !== previous.eventDate;
-  const shouldRegenerate = (isDateChanged || mode !== 'none') && !isEventDone(draft, context.today);
+  const shouldRegenerate = isDateChanged || (mode !== 'none' && !isEventDone(draft, context.today));
   const event = {
     ...previous,
     ...resolveEventFields(draft, stored, context.today),
