@@ -1,4 +1,3 @@
-import { act, fireEvent } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 import { readAllRows } from '../support/import-steps';
 import type { MemoryConnection } from '../support/memory-connection';
@@ -18,6 +17,13 @@ async function runWithFailingCommit(connection: MemoryConnection, submit: () => 
   };
   await submit();
   connection.onStatement = undefined;
+}
+
+/** A phone delivers taps during a closing animation, when a test has already unmounted the button. */
+function getPressHandler(name: string | RegExp): () => void {
+  let element = screen.getByRole('button', { name });
+  while (!element.props.onPress) element = element.parent;
+  return element.props.onPress;
 }
 
 /** No write depends on the platform, so the iOS and Android projects each run half of `cases`. */
@@ -46,24 +52,19 @@ test.each(selectPlatformCases([...FORM_SUBMISSIONS, ...Object.entries(TAP_ACTION
 test.each(selectPlatformCases(Object.entries(FORMS)))(
   '%s writes once for taps during and just after the write',
   async (_, form) => {
-    const { connection } = await openScreenWrite(startingFile, form);
-    const button = screen.getByRole('button', { name: form.label });
-    let commitCount = 0;
-    connection.onStatement = (sql) => {
-      if (sql === 'commit') commitCount += 1;
-    };
+    const { connection, getDialog } = await openScreenWrite(startingFile, form);
+    const tapButton = getPressHandler(form.label);
+    connection.onStatement = jest.fn();
 
-    // React renders nothing until `act` ends, so the button stays, as in a closing animation.
-    await act(async () => {
-      fireEvent.press(button);
-      fireEvent.press(button);
-      await jest.advanceTimersByTimeAsync(50);
-      expect(commitCount).toBe(1);
-      fireEvent.press(button);
-      await jest.advanceTimersByTimeAsync(50);
+    await settleApp(50, () => {
+      tapButton();
+      tapButton();
     });
+    await settleApp(50, tapButton);
 
-    expect(commitCount).toBe(1);
+    const statements = jest.mocked(connection.onStatement).mock.calls.map(([sql]) => sql);
+    expect(statements.filter((sql) => sql === 'commit')).toHaveLength(1);
+    expect(getDialog()).toBeNull();
   },
 );
 
@@ -90,22 +91,12 @@ describe('Undo', () => {
     const write = TAP_ACTIONS['completing a session'];
     const app = await openScreenWrite(startingFile, write);
     await write.submit(app);
-    const undoButton = screen.getByRole('button', { name: 'Undo' });
+    const tapUndo = getPressHandler('Undo');
     await pressButton(/^Run intervals/);
     await fillField('Actual duration', '33');
-    const saveButton = screen.getByRole('button', { name: 'Save session' });
+    await pressButton('Save session');
 
-    // The later write replaces the toast, so only a tap that lands during it can reach Undo.
-    await act(async () => {
-      app.connection.onStatement = (sql) => {
-        if (sql !== 'commit') return;
-        app.connection.onStatement = undefined;
-        fireEvent.press(undoButton);
-      };
-      fireEvent.press(saveButton);
-      await jest.advanceTimersByTimeAsync(50);
-    });
-    await settleApp();
+    await settleApp(50, tapUndo);
 
     expect(screen.getByText('Too late to undo')).toBeOnTheScreen();
     expect(
