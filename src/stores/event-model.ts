@@ -1,4 +1,5 @@
-import { compareShallow, computed, computedStruct, makeAutoObservable } from 'mobx';
+import { computedStruct, makeAutoObservable } from 'mobx';
+import type { Advice } from '../domain/advice/advice';
 import {
   addDays,
   getEarlierDate,
@@ -14,6 +15,7 @@ import {
   buildForecastBasis,
   forecastSeries,
   type ForecastBasis,
+  type PlannedLoad,
 } from '../domain/forecast/forecast';
 import { listDailyVolumes, type DailyVolume } from '../domain/load/daily-volume';
 import { computeLoadTotals, type LoadTotals } from '../domain/load/load-totals';
@@ -27,6 +29,7 @@ import { isPending, type Session } from '../domain/model/session';
 import { getPlanPhase, type PlanPhase } from '../domain/plan/plan-window';
 import { computeTaperOutcome, type TaperOutcome } from '../domain/review/race-review';
 import { listVisibleSessions } from '../domain/sessions/session-state';
+import type { AdviceStore } from './advice-store';
 import type { CheckInStore } from './check-in-store';
 import type { ClockStore } from './clock-store';
 import type { EventStore } from './event-store';
@@ -41,9 +44,10 @@ interface Stores {
   sessions: SessionStore;
   checkIns: CheckInStore;
   fitness: FitnessStore;
+  advice: AdviceStore;
 }
 
-const TREND_DAYS = 12 * 7;
+export const TREND_WEEKS = 12;
 
 /** The derived values of one event. */
 export class EventModel {
@@ -56,10 +60,10 @@ export class EventModel {
     makeAutoObservable<this, 'stores' | 'initialEvent'>(this, {
       stores: false,
       initialEvent: false,
-      sessions: computed({ equals: compareShallow }),
       browsableRange: computedStruct,
       dailyVolumes: computedStruct,
       loggingStatus: computedStruct,
+      advice: computedStruct,
     });
   }
 
@@ -132,7 +136,7 @@ export class EventModel {
   /** The 12 weeks to `trendEndDate`, in the chosen scale. */
   get fitnessPoints(): FitnessPoint[] {
     const endDate = this.trendEndDate;
-    return this.computeFitnessPoints({ startDate: addDays(endDate, 1 - TREND_DAYS), endDate });
+    return this.computeFitnessPoints({ startDate: addDays(endDate, 1 - 7 * TREND_WEEKS), endDate });
   }
 
   get isFitnessMostlyEstimated(): boolean {
@@ -167,6 +171,10 @@ export class EventModel {
     return points.at(-1)?.freshness ?? null;
   }
 
+  get advice(): Advice | null {
+    return this.stores.advice.getAdvice(this);
+  }
+
   get taperOutcome(): TaperOutcome {
     const { sessions, checkIns } = this.stores;
     return computeTaperOutcome(
@@ -180,7 +188,7 @@ export class EventModel {
     return computeFitnessRange(this.stores.fitness.history, range, this.loadPerPoint);
   }
 
-  computeForecast(pendingSessions: readonly Session[]): FitnessPoint[] {
+  computeForecast(pendingSessions: readonly PlannedLoad[]): FitnessPoint[] {
     const basis = this.forecastBasis;
     if (!basis || !this.isFreshnessReliable) return [];
     return forecastSeries({ ...basis, loadPerPoint: this.loadPerPoint }, pendingSessions);

@@ -16,12 +16,16 @@ import type { Session } from '../domain/model/session';
 import { SPORTS } from '../domain/model/sport';
 import type { ClockStore } from './clock-store';
 import type { DataStore } from './data-store';
+import type { RecordIndex } from './record-index';
 
 export class EventStore {
+  private readonly sessionsByEventId: RecordIndex<string | null, Session>;
+
   constructor(
     private readonly data: DataStore,
     private readonly clock: ClockStore,
   ) {
+    this.sessionsByEventId = data.tables.sessions.createIndex(({ eventId }) => eventId);
     makeObservable(this, {
       all: computed({ keepAlive: true }),
       groups: computed,
@@ -66,8 +70,8 @@ export class EventStore {
     return event;
   }
 
-  listSessions(eventId: string): Session[] {
-    return this.data.tables.sessions.all.filter((session) => session.eventId === eventId);
+  listSessions(eventId: string): readonly Session[] {
+    return this.sessionsByEventId.get(eventId) ?? [];
   }
 
   /** Resolves to the new event's id. */

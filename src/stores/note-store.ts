@@ -1,14 +1,22 @@
+import { compareShallow, computed, makeObservable } from 'mobx';
+import type { CheckIn } from '../domain/model/check-in';
 import type { NoteDraft, NoteTag, RecoveryNote } from '../domain/model/recovery-note';
 import { listNoteEntries, type NoteEntry } from '../domain/notes/note-entries';
 import type { Undo } from '../domain/model/undo';
 import type { DataStore } from './data-store';
 
 export class NoteStore {
-  constructor(private readonly data: DataStore) {}
+  constructor(private readonly data: DataStore) {
+    makeObservable(this, { annotatedCheckIns: computed({ equals: compareShallow }) });
+  }
+
+  /** A check-in without a note leaves this unchanged, so that the list does not render again. */
+  get annotatedCheckIns(): CheckIn[] {
+    return this.data.tables.checkIns.all.filter(({ note }) => note !== null);
+  }
 
   listEntries(tag: NoteTag | null): NoteEntry[] {
-    const { recoveryNotes, checkIns } = this.data.tables;
-    return listNoteEntries(recoveryNotes.all, checkIns.all, tag);
+    return listNoteEntries(this.data.tables.recoveryNotes.all, this.annotatedCheckIns, tag);
   }
 
   findNote(noteId: string): RecoveryNote | undefined {

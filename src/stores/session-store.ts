@@ -1,5 +1,3 @@
-import { computed, makeObservable } from 'mobx';
-import { groupBy } from '../domain/collections';
 import { listDates, type DateRange, type LocalDate } from '../domain/dates/local-date';
 import { listOtherRaceDates } from '../domain/events/resolve-event';
 import type { SessionsByDate } from '../domain/load/logging-status';
@@ -24,19 +22,17 @@ import type { DataStore } from './data-store';
 import type { EventStore } from './event-store';
 
 export class SessionStore {
+  readonly byDate: SessionsByDate;
+
   constructor(
     private readonly data: DataStore,
     private readonly events: EventStore,
   ) {
-    makeObservable(this, { byDate: computed({ keepAlive: true }) });
+    this.byDate = data.tables.sessions.createIndex(({ date }) => date);
   }
 
   get all(): readonly Session[] {
     return this.data.tables.sessions.all;
-  }
-
-  get byDate(): SessionsByDate {
-    return groupBy(this.all, ({ date }) => date);
   }
 
   findSession(sessionId: string): Session | undefined {
@@ -44,8 +40,7 @@ export class SessionStore {
   }
 
   listInRange(range: DateRange): Session[] {
-    const { byDate } = this;
-    return listDates(range).flatMap((date) => byDate.get(date) ?? []);
+    return listDates(range).flatMap((date) => this.byDate.get(date) ?? []);
   }
 
   /** A Done event's plan is read-only. History, and what was logged on race day, stay editable. */

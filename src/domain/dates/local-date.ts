@@ -65,19 +65,34 @@ export function compareByDate(first: { date: LocalDate }, second: { date: LocalD
   return compareText(first.date, second.date);
 }
 
-/** Iterates by month, because one `Date` per day is too slow on Hermes for a series of years. */
-export function listDates({ startDate, endDate }: DateRange): LocalDate[] {
-  const dates: LocalDate[] = [];
-  const dateCount = countDaysBetween(startDate, endDate) + 1;
-  while (dates.length < dateCount) {
-    const firstDate = addDays(startDate, dates.length);
-    const monthPrefix = firstDate.slice(0, 8);
-    const firstIndex = Number(firstDate.slice(8)) - 1;
-    const monthLength = getDaysInMonth(Date.parse(`${monthPrefix}15`));
-    const endIndex = Math.min(monthLength, firstIndex + dateCount - dates.length);
-    for (const suffix of DAY_SUFFIXES.slice(firstIndex, endIndex)) dates.push(monthPrefix + suffix);
-  }
+/** Keyed by `YYYY-MM`. Building a string for each day is too slow on Hermes for a series of years. */
+const datesByMonth = new Map<string, readonly LocalDate[]>();
+
+function listMonthDates(month: string): readonly LocalDate[] {
+  const dates =
+    datesByMonth.get(month) ??
+    DAY_SUFFIXES.slice(0, getDaysInMonth(Date.parse(`${month}-15`))).map(
+      (day) => `${month}-${day}`,
+    );
+  datesByMonth.set(month, dates);
   return dates;
+}
+
+export function listDates({ startDate, endDate }: DateRange): LocalDate[] {
+  const dateCount = countDaysBetween(startDate, endDate) + 1;
+  const monthSlices: LocalDate[][] = [];
+  let listedCount = 0;
+  while (listedCount < dateCount) {
+    const firstDate = addDays(startDate, listedCount);
+    const firstIndex = Number(firstDate.slice(8)) - 1;
+    const dates = listMonthDates(firstDate.slice(0, 7)).slice(
+      firstIndex,
+      firstIndex + dateCount - listedCount,
+    );
+    monthSlices.push(dates);
+    listedCount += dates.length;
+  }
+  return ([] as LocalDate[]).concat(...monthSlices);
 }
 
 /**

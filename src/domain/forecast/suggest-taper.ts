@@ -22,10 +22,20 @@ export interface SuggestedTaper {
   fitness: number;
 }
 
+/** Drops the stored sessions that cannot affect the plan from `date` on. */
+function omitSessionsBefore(context: PreviewContext, date: LocalDate): PreviewContext {
+  if (!context.stored) return context;
+  const sessions = context.stored.sessions.filter(
+    (session) => session.date >= date || (session.generatedDate ?? '') >= date,
+  );
+  return { ...context, stored: { ...context.stored, sessions } };
+}
+
 function listCandidates(fields: EventPlanFields, context: PreviewContext): SuggestedTaper[] {
   const { ranges } = RACE_PRESETS[fields.raceType];
   // Candidates with one plan start are identical before the longest taper, so that part runs once.
   const branchDate = getLaterDate(context.today, addDays(fields.eventDate, -ranges.taperDays.max));
+  const branchContext = omitSessionsBefore(context, branchDate);
   const basisByPlanStart = new Map<LocalDate, ForecastBasis>();
 
   return listSteps(ranges.taperDays).flatMap((taperDays) => {
@@ -40,7 +50,11 @@ function listCandidates(fields: EventPlanFields, context: PreviewContext): Sugge
     basisByPlanStart.set(event.planStartDate, basis);
 
     return listSteps(ranges.reductionPct, REDUCTION_STEP).map((reductionPct) => {
-      const { pending } = listPreviewSessions({ ...event, reductionPct }, context, branchDate);
+      const { pending } = listPreviewSessions(
+        { ...event, reductionPct },
+        branchContext,
+        branchDate,
+      );
       const { freshness, fitness } = forecastRaceMorning(basis, pending);
       return { taperDays, reductionPct, freshness, fitness };
     });

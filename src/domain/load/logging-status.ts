@@ -2,7 +2,7 @@ import { addDays, getLaterDate, listDates, type LocalDate } from '../dates/local
 import type { RaceEvent } from '../model/event';
 import { isPending, type Session } from '../model/session';
 
-export type SessionsByDate = ReadonlyMap<LocalDate, readonly Session[]>;
+export type SessionsByDate = Pick<ReadonlyMap<LocalDate, readonly Session[]>, 'get'>;
 
 export interface LoggingStatus {
   /** Past planned sessions of the last 28 days that are neither completed nor skipped. */

@@ -44,12 +44,17 @@ function computePairCost(first: Slot, second: Slot): number {
   return isHardSlot(first) && isHardSlot(second) ? COSTS.adjacentHard : 0;
 }
 
-function computeOwnCost(layout: Layout): number {
+const ownCosts = new WeakMap<Layout, number>();
+
+function getOwnCost(layout: Layout): number {
+  const cachedCost = ownCosts.get(layout);
+  if (cachedCost !== undefined) return cachedCost;
   let cost = 0;
   layout.forEach((slot, index) => {
     if (slot.weekday >= SATURDAY && isHardSlot(slot)) cost += COSTS.hardOnWeekend;
     cost += sumBy(layout.slice(index + 1), (other) => computePairCost(slot, other));
   });
+  ownCosts.set(layout, cost);
   return cost;
 }
 
@@ -74,7 +79,7 @@ function rankLayouts(layouts: readonly Layout[], assignedSlots: Layout): Layout[
       cost: sumBy(layout, (slot) => slotCosts.get(slot) ?? 0),
     }))
     .filter(({ cost }) => cost < Infinity)
-    .map((entry) => ({ ...entry, cost: entry.cost + computeOwnCost(entry.layout) }))
+    .map((entry) => ({ ...entry, cost: entry.cost + getOwnCost(entry.layout) }))
     .sort((first, second) => first.cost - second.cost || first.index - second.index)
     .map(({ layout }) => layout);
 }

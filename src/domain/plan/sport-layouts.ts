@@ -48,6 +48,19 @@ function canExtendLayout(layout: Layout, slot: Slot): boolean {
   );
 }
 
+function buildLayouts(slotsByWorkout: readonly (readonly Slot[])[]): Layout[] {
+  let layouts: Layout[] = [[]];
+  for (const slots of slotsByWorkout) {
+    layouts = layouts.flatMap((layout) =>
+      slots.filter((slot) => canExtendLayout(layout, slot)).map((slot) => [...layout, slot]),
+    );
+  }
+  return layouts;
+}
+
+// One edit usually changes one sport, so the others' layouts are reused.
+const lastLayouts = new Map<Sport, { key: string; layouts: Layout[] }>();
+
 /** Lists every layout that satisfies the rules for `sport` taken alone. */
 export function listSportLayouts(
   settings: PatternSettings,
@@ -55,13 +68,13 @@ export function listSportLayouts(
   workoutTypes: readonly WorkoutType[],
 ): Layout[] {
   const openWeekdays = listOpenWeekdays(settings, sport);
-  let layouts: Layout[] = [[]];
-  for (const workoutType of workoutTypes) {
+  const slotsByWorkout = workoutTypes.map((workoutType) => {
     const weekdays = workoutType === 'long' ? listLongWeekdays(settings, sport) : openWeekdays;
-    const slots = weekdays.map((weekday) => ({ sport, workoutType, weekday }));
-    layouts = layouts.flatMap((layout) =>
-      slots.filter((slot) => canExtendLayout(layout, slot)).map((slot) => [...layout, slot]),
-    );
-  }
+    return weekdays.map((weekday) => ({ sport, workoutType, weekday }));
+  });
+  const key = JSON.stringify(slotsByWorkout);
+  const last = lastLayouts.get(sport);
+  const layouts = last?.key === key ? last.layouts : buildLayouts(slotsByWorkout);
+  lastLayouts.set(sport, { key, layouts });
   return layouts;
 }

@@ -20,7 +20,7 @@ export const AdviceCard = observer(function AdviceCard({ slot }: AdviceCardProps
   const adviceStore = useStores().advice;
   const { runWrite } = useWrite();
   const setSheet = useSetSheet();
-  const advice = adviceStore.getAdvice(model);
+  const { advice } = model;
   if (!advice || (advice.rule === 'onTrack') !== (slot === 'reassurance')) return null;
   const isLogPrompt = advice.rule === 'unlogged';
   // The countdown card already holds the prompt to log while the forecast is withheld.

@@ -2,12 +2,12 @@ import { useState, type ReactNode } from 'react';
 import { NumberStepper } from '../../components/form/number-stepper';
 import { SheetSubmit } from '../../components/sheet-submit';
 import type { DateRange } from '../../domain/dates/local-date';
+import { previewAdjustment } from '../../domain/forecast/preview-adjustment';
 import { NUMBER_FIELDS, readField } from '../../domain/input/number-fields';
 import { sumPlannedLoad, sumPlannedMinutes } from '../../domain/load/session-load';
 import type { Sport } from '../../domain/model/sport';
 import { getTaperRange } from '../../domain/plan/plan-window';
 import {
-  adjustSession,
   getAdjustmentRange,
   isAdjustable,
   type AdjustmentScope,
@@ -106,9 +106,9 @@ export function AdjustSheet({ week }: { week: DateRange }): ReactNode {
     changePct: readField(PERCENT_FIELD, percentText) ?? 0,
   };
   const before = eventSessions.filter((session) => isAdjustable(session, adjustment));
-  const after = before.map((session) => adjustSession(session, adjustment));
+  const after = previewAdjustment(before, adjustment);
   const adjustedFreshness = model
-    .computeForecast(pendingSessions.map((session) => adjustSession(session, adjustment)))
+    .computeForecast(previewAdjustment(pendingSessions, adjustment))
     .at(-1)?.freshness;
   const hasTaperBegun = today >= getTaperRange(event).startDate;
 
