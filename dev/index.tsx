@@ -5,12 +5,14 @@ import { nativeDependencies } from '../src/platform/native-dependencies';
 import { registerApp } from '../src/register-app';
 import { applyPreviewFontScale, createBrowserDependencies } from './browser/browser-dependencies';
 import { DialogHost } from './browser/dialog-stub';
+import { keepCoveredScreenLayout } from './browser/keep-covered-layout';
 import { nameSheetDialogs } from './browser/name-sheet-dialogs';
 
 if (Platform.OS === 'web') {
   const parameters = new URLSearchParams(window.location.search);
   applyPreviewFontScale(Number(parameters.get('fontScale') ?? 1));
   nameSheetDialogs();
+  keepCoveredScreenLayout();
   registerApp(createBrowserDependencies(parameters), <DialogHost />);
 } else {
   registerApp(nativeDependencies);

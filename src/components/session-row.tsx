@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { getCompletedMinutes, getCompletedRpe } from '../domain/load/session-load';
 import type { Session } from '../domain/model/session';
 import type { DistanceUnit } from '../domain/model/settings';
@@ -11,6 +12,7 @@ import { Column, Row } from '../ui/layout';
 import { Tag } from '../ui/tag';
 import { Text } from '../ui/text';
 import type { Tone } from '../ui/theme/colors';
+import { SPACING } from '../ui/theme/metrics';
 import { Touchable } from '../ui/touchable';
 import { KindBadge } from './sport-icons';
 
@@ -25,6 +27,19 @@ interface SessionRowProps {
   /** Omit it for a session whose completion cannot be toggled. */
   onToggle?: () => void;
 }
+
+const styles = StyleSheet.create({
+  row: { gap: 0, marginRight: -10 },
+  details: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: 10,
+  },
+  title: { rowGap: 0 },
+  checkbox: { alignItems: 'center' },
+});
 
 export function describeEffort(session: Session, distanceUnit: DistanceUnit): string {
   const isCompleted = session.status === 'completed';
@@ -64,41 +79,37 @@ export function SessionRow({
   const tag = getStateTag(session, state);
   const isCompleted = session.status === 'completed';
   return (
-    <Row style={{ gap: 0, marginRight: -10 }}>
+    <Row style={styles.row}>
       <Touchable
         label={[title, tag?.label, detail, outline, isCompleted && 'Completed']
           .filter(Boolean)
           .join(', ')}
         onPress={onPress}
         onLongPress={onLongPress}
-        style={{ flex: 1, paddingVertical: 10 }}
+        style={styles.details}
       >
-        <Row gap="md">
-          <KindBadge kind={session.kind} />
-          <Column isFlexible>
-            <Row isWrapping style={{ rowGap: 0 }}>
-              <Text
-                variant={state === 'recovery' ? 'body' : 'bodyStrong'}
-                color={
-                  state === 'recovery' || state === 'skipped' ? 'textSecondary' : 'textPrimary'
-                }
-              >
-                {title}
-              </Text>
-              {tag && <Tag {...tag} />}
-            </Row>
-            {detail !== null && (
-              <Text variant="caption" numberOfLines={state === 'recovery' ? 2 : undefined}>
-                {detail}
-              </Text>
-            )}
-            {outline !== '' && (
-              <Text variant="caption" color="textPrimary">
-                {outline}
-              </Text>
-            )}
-          </Column>
-        </Row>
+        <KindBadge kind={session.kind} />
+        <Column isFlexible>
+          <Row isWrapping style={styles.title}>
+            <Text
+              variant={state === 'recovery' ? 'body' : 'bodyStrong'}
+              color={state === 'recovery' || state === 'skipped' ? 'textSecondary' : 'textPrimary'}
+            >
+              {title}
+            </Text>
+            {tag && <Tag {...tag} />}
+          </Row>
+          {detail !== null && (
+            <Text variant="caption" numberOfLines={state === 'recovery' ? 2 : undefined}>
+              {detail}
+            </Text>
+          )}
+          {outline !== '' && (
+            <Text variant="caption" color="textPrimary">
+              {outline}
+            </Text>
+          )}
+        </Column>
       </Touchable>
       {onToggle ? (
         <Touchable
@@ -106,9 +117,10 @@ export function SessionRow({
           label={`${title} done`}
           aria-checked={isCompleted}
           onPress={onToggle}
-          style={{ alignItems: 'center' }}
+          style={styles.checkbox}
         >
-          <CheckMark isChecked={isCompleted} />
+          {/* The key keeps a recycled row from playing the animation of a tap. */}
+          <CheckMark key={session.id} isChecked={isCompleted} />
         </Touchable>
       ) : (
         <Column style={{ paddingHorizontal: 10 }}>{isCompleted && <CheckMark isChecked />}</Column>

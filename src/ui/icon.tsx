@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ICONS, type IconName } from './icons';
 import { applyOpacity, type ColorName } from './theme/colors';
 import { RADIUS } from './theme/metrics';
@@ -13,6 +13,16 @@ interface IconProps {
 
 const BADGE_SIZE = 38;
 
+const styles = StyleSheet.create({
+  badge: {
+    width: BADGE_SIZE,
+    height: BADGE_SIZE,
+    borderRadius: RADIUS.control,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});
+
 /** Decorative: the surrounding control or text carries the label. */
 export const Icon = memo(function Icon({
   name,
@@ -23,26 +33,24 @@ export const Icon = memo(function Icon({
   const Glyph = ICONS[name];
   return (
     <View aria-hidden>
-      <Glyph color={colors[color]} size={size} strokeWidth={2} />
+      <Glyph color={colors[color]} size={size} />
     </View>
   );
 });
 
 /** An icon on a tint of its own color. */
-export function IconBadge({ name, color = 'textSecondary' }: Omit<IconProps, 'size'>): ReactNode {
+export const IconBadge = memo(function IconBadge({
+  name,
+  color = 'textSecondary',
+}: Omit<IconProps, 'size'>): ReactNode {
   const { colors } = usePalette();
+  const Glyph = ICONS[name];
   return (
     <View
-      style={{
-        width: BADGE_SIZE,
-        height: BADGE_SIZE,
-        borderRadius: RADIUS.control,
-        alignItems: 'center',
-        justifyContent: 'center',
-        backgroundColor: applyOpacity(colors[color], 0.14),
-      }}
+      aria-hidden
+      style={[styles.badge, { backgroundColor: applyOpacity(colors[color], 0.14) }]}
     >
-      <Icon name={name} color={color} size={21} />
+      <Glyph color={colors[color]} size={21} />
     </View>
   );
-}
+});

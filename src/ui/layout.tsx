@@ -1,11 +1,35 @@
 import type { ReactNode } from 'react';
-import { View, type FlexAlignType, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { SPACING } from './theme/metrics';
 import { usePalette } from './theme/palette-context';
 
+// These views are most of every screen, so their styles are created once, not on each render.
+const GAP_STYLES = StyleSheet.create({
+  xs: { gap: SPACING.xs },
+  sm: { gap: SPACING.sm },
+  md: { gap: SPACING.md },
+  lg: { gap: SPACING.lg },
+  xl: { gap: SPACING.xl },
+});
+
+const ALIGN_STYLES = StyleSheet.create({
+  'flex-start': { alignItems: 'flex-start' },
+  center: { alignItems: 'center' },
+  'flex-end': { alignItems: 'flex-end' },
+  baseline: { alignItems: 'baseline' },
+  stretch: { alignItems: 'stretch' },
+});
+
+const styles = StyleSheet.create({
+  flexible: { flex: 1 },
+  row: { flexDirection: 'row' },
+  spread: { justifyContent: 'space-between' },
+  wrapping: { flexWrap: 'wrap' },
+});
+
 interface ColumnProps extends ViewProps {
-  gap?: keyof typeof SPACING;
-  align?: FlexAlignType;
+  gap?: keyof typeof GAP_STYLES;
+  align?: keyof typeof ALIGN_STYLES;
   /** Takes the remaining space of its parent. */
   isFlexible?: boolean;
 }
@@ -19,7 +43,12 @@ interface RowProps extends ColumnProps {
 export function Column({ gap, align, isFlexible, style, ...props }: ColumnProps): ReactNode {
   return (
     <View
-      style={[{ gap: gap && SPACING[gap], alignItems: align }, isFlexible && { flex: 1 }, style]}
+      style={[
+        gap && GAP_STYLES[gap],
+        align && ALIGN_STYLES[align],
+        isFlexible && styles.flexible,
+        style,
+      ]}
       {...props}
     />
   );
@@ -28,21 +57,21 @@ export function Column({ gap, align, isFlexible, style, ...props }: ColumnProps)
 export function Row({
   gap = 'sm',
   align = 'center',
+  isFlexible,
   isSpread,
   isWrapping,
   style,
   ...props
 }: RowProps): ReactNode {
   return (
-    <Column
-      gap={gap}
-      align={align}
+    <View
       style={[
-        {
-          flexDirection: 'row',
-          justifyContent: isSpread ? 'space-between' : undefined,
-          flexWrap: isWrapping ? 'wrap' : undefined,
-        },
+        styles.row,
+        GAP_STYLES[gap],
+        ALIGN_STYLES[align],
+        isFlexible && styles.flexible,
+        isSpread && styles.spread,
+        isWrapping && styles.wrapping,
         style,
       ]}
       {...props}

@@ -1,9 +1,9 @@
-import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
+import { use, type ReactNode } from 'react';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import type { ColorName, Tone } from './theme/colors';
 import { usePalette } from './theme/palette-context';
 import { MAX_FONT_SCALE, type TextVariant } from './theme/typography';
+import { TypographyContext } from './theme/typography-context';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -16,6 +16,12 @@ interface TextProps extends NativeTextProps {
 const DISPLAY_VARIANTS: readonly TextVariant[] = ['hero', 'title', 'figure', 'tab'];
 const SECONDARY_VARIANTS: readonly TextVariant[] = ['caption', 'label'];
 
+const styles = StyleSheet.create({
+  text: { flexShrink: 1 },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});
+
 export function Text({
   variant = 'body',
   color,
@@ -25,6 +31,7 @@ export function Text({
   ...props
 }: TextProps): ReactNode {
   const { colors, tones } = usePalette();
+  const { typography } = use(TypographyContext);
   const colorName =
     color ?? (SECONDARY_VARIANTS.includes(variant) ? 'textSecondary' : 'textPrimary');
   return (
@@ -33,24 +40,13 @@ export function Text({
         MAX_FONT_SCALE[DISPLAY_VARIANTS.includes(variant) ? 'display' : 'text']
       }
       style={[
-        styles[variant],
-        { color: tone ? tones[tone].text : colors[colorName], textAlign: align, flexShrink: 1 },
+        typography[variant],
+        styles.text,
+        align && styles[align],
+        { color: tone ? tones[tone].text : colors[colorName] },
         style,
       ]}
       {...props}
     />
   );
 }
-
-const styles = StyleSheet.create(({ typography }) => ({
-  hero: { ...typography.hero },
-  title: { ...typography.title },
-  figure: { ...typography.figure },
-  heading: { ...typography.heading },
-  bodyStrong: { ...typography.bodyStrong },
-  body: { ...typography.body },
-  captionStrong: { ...typography.captionStrong },
-  caption: { ...typography.caption },
-  label: { ...typography.label },
-  tab: { ...typography.tab },
-}));

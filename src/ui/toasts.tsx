@@ -69,14 +69,21 @@ function ToastView({ message, detail, isError, action }: ToastContent): ReactNod
   );
 }
 
-/** Replaces the current toast. An error appears at the top, where no keyboard can cover it. */
-export function showToast(content: ToastContent): void {
+function replaceToast(content: ToastContent): void {
   dismissCurrentToast();
   AccessibilityInfo.announceForAccessibility(content.message);
   currentToastId = toast.custom(<ToastView {...content} />, {
     duration: content.action || content.isError ? DURATION_MS.extended : DURATION_MS.brief,
     toasterId: content.isError ? 'errors' : undefined,
   });
+}
+
+/**
+ * Replaces the current toast. An error appears at the top, where no keyboard can cover it. A toast
+ * is slow to mount, so it follows the frame that shows the change it reports.
+ */
+export function showToast(content: ToastContent): void {
+  requestAnimationFrame(() => setTimeout(() => replaceToast(content), 0));
 }
 
 /** The default iOS overlay is modal, which hides the app from VoiceOver while a toast shows. */

@@ -1,5 +1,11 @@
 import type { ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { useDependencies, type HapticKind } from '../dependencies';
 import { MIN_TARGET_SIZE } from './theme/metrics';
 
@@ -16,11 +22,11 @@ export interface TouchableProps extends Omit<
   children?: ReactNode;
 }
 
-const TARGET_STYLE = {
-  minWidth: MIN_TARGET_SIZE,
-  minHeight: MIN_TARGET_SIZE,
-  justifyContent: 'center',
-} as const;
+const styles = StyleSheet.create({
+  target: { minWidth: MIN_TARGET_SIZE, minHeight: MIN_TARGET_SIZE, justifyContent: 'center' },
+  pressed: { opacity: 0.6 },
+  disabled: { opacity: 0.4 },
+});
 
 /** The base of every control: a role, a label, a thumb-sized target and press feedback. */
 export function Touchable({
@@ -46,9 +52,10 @@ export function Touchable({
       disabled={isDisabled}
       onPress={handlePress}
       style={({ pressed }) => [
-        TARGET_STYLE,
+        styles.target,
         style,
-        { opacity: isDisabled ? 0.4 : pressed ? 0.6 : 1 },
+        pressed && styles.pressed,
+        isDisabled && styles.disabled,
       ]}
       {...props}
     />

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import { useRef, useState, type ReactNode } from 'react';
@@ -14,6 +13,7 @@ import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { EmptyState, IconIllustration } from '../../ui/empty-state';
 import { Column, Row } from '../../ui/layout';
+import { List } from '../../ui/list';
 import { ListRow } from '../../ui/list-row';
 import { PressableCard } from '../../ui/pressable-card';
 import { Screen, useContentPadding } from '../../ui/screen';
@@ -93,12 +93,11 @@ export const CheckInHistoryScreen = observer(function CheckInHistoryScreen(): Re
   const { today } = clock;
   return (
     <Screen header={<BackHeader title="Check-in history" />}>
-      <FlashList
+      <List
         data={checkIns.newestFirst}
         extraData={today}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <CheckInCard checkIn={item} today={today} />}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={useContentPadding()}
         ListHeaderComponent={<AddDayCard today={today} />}
         ListEmptyComponent={

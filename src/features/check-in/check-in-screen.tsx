@@ -1,7 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router, useLocalSearchParams } from 'expo-router';
+import { untracked } from 'mobx';
 import { observer } from 'mobx-react-lite';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { FormProvider, useController, useForm } from 'react-hook-form';
 import { FormStepper, FormTextField } from '../../components/form/form-fields';
 import { SubmitFooter } from '../../components/form/submit-footer';
@@ -64,13 +65,18 @@ const CheckInForm = observer(function CheckInForm({
 }: CheckInFormProps): ReactNode {
   const { checkIns, clock } = useStores();
   const { triggerHaptic } = useDependencies();
-  const [{ existing, priorCheckIns }] = useState(() => ({
-    existing: checkIns.byDate.get(date),
-    priorCheckIns: checkIns.listInRange(getPrecedingRange(date, RESTING_HR_WINDOW_DAYS)),
-  }));
+  // Untracked, so that saving does not render the form again while it closes.
+  const [{ existing, priorCheckIns }] = useState(() =>
+    untracked(() => ({
+      existing: checkIns.byDate.get(date),
+      priorCheckIns: checkIns.listInRange(getPrecedingRange(date, RESTING_HR_WINDOW_DAYS)),
+    })),
+  );
+  const { today } = clock;
+  const schema = useMemo(() => createCheckInSchema(today), [today]);
   const form = useForm<CheckInFormValues, unknown, CheckInDraft>({
     mode: 'onChange',
-    resolver: zodResolver(createCheckInSchema(clock.today)),
+    resolver: zodResolver(schema),
     defaultValues: existing
       ? toCheckInValues(existing)
       : createCheckInValues(date, priorCheckIns.at(-1)?.sleepHours),
@@ -99,7 +105,7 @@ const CheckInForm = observer(function CheckInForm({
       <FormScreen
         header={
           <ModalHeader
-            title={`Check-in · ${formatRelativeDate(date, clock.today)}`}
+            title={`Check-in · ${formatRelativeDate(date, today)}`}
             trailing={
               hasHistoryButton && (
                 <IconButton

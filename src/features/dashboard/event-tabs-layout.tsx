@@ -5,14 +5,7 @@ import { NotFoundScreen } from '../../components/navigation';
 import { EventModel } from '../../stores/event-model';
 import { EventModelContext, useStores } from '../../stores/store-context';
 import { SheetHost } from '../../ui/sheet-host';
-import { TabBar, type TabItem } from '../../ui/tab-bar';
-
-const TABS: TabItem[] = [
-  { name: 'index', label: 'Today', icon: 'today' },
-  { name: 'plan', label: 'Plan', icon: 'calendar' },
-  { name: 'trends', label: 'Trends', icon: 'trends' },
-  { name: 'notes', label: 'Notes', icon: 'notes' },
-];
+import { EVENT_TABS, EventTabBar } from './event-tab-bar';
 
 export function EventTabsLayout(): ReactNode {
   const { eventId } = useLocalSearchParams<{ eventId: string }>();
@@ -29,15 +22,9 @@ export function EventTabsLayout(): ReactNode {
         <Tabs
           key={eventId}
           screenOptions={{ headerShown: false }}
-          tabBar={({ state, navigation }) => (
-            <TabBar
-              tabs={TABS}
-              selectedName={state.routes[state.index]?.name}
-              onSelect={(name) => navigation.navigate(name, { eventId })}
-            />
-          )}
+          tabBar={(props) => <EventTabBar {...props} eventId={eventId} />}
         >
-          {TABS.map(({ name }) => (
+          {EVENT_TABS.map(({ name }) => (
             <Tabs.Screen key={name} name={name} />
           ))}
         </Tabs>

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement, ReactNode } from 'react';
@@ -8,6 +7,7 @@ import { useStores } from '../../stores/store-context';
 import { IconButton } from '../../ui/button';
 import { Header } from '../../ui/header';
 import { Column } from '../../ui/layout';
+import { List } from '../../ui/list';
 import { Screen, ScrollScreen, useContentPadding } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme/metrics';
@@ -70,12 +70,11 @@ export const EventsScreen = observer(function EventsScreen(): ReactNode {
   }
   return (
     <Screen header={EVENTS_HEADER}>
-      <FlashList
+      <List
         data={listItems(groups)}
         renderItem={renderItem}
         keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
         getItemType={(item) => typeof item}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={padding}
         ListHeaderComponent={
           <Column gap="md" style={{ paddingBottom: SPACING.md }}>

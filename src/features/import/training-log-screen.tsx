@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import { useMemo, type ReactNode } from 'react';
@@ -13,6 +12,7 @@ import { Button, IconButton } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { EmptyState, IconIllustration } from '../../ui/empty-state';
 import { Column, Row } from '../../ui/layout';
+import { List } from '../../ui/list';
 import { Screen, ScrollScreen, useContentPadding } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { MIN_TARGET_SIZE, SPACING } from '../../ui/theme/metrics';
@@ -96,13 +96,12 @@ export const TrainingLogScreen = observer(function TrainingLogScreen(): ReactNod
   }
   return (
     <Screen header={header}>
-      <FlashList
+      <List
         data={newestFirst}
         keyExtractor={({ id }) => id}
         renderItem={({ item, index }) => (
           <LogRow session={item} previousDate={newestFirst[index - 1]?.date ?? ''} />
         )}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={padding}
       />
     </Screen>

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
@@ -13,6 +12,7 @@ import { useEventModel, useStores } from '../../stores/store-context';
 import { MenuSheet } from '../../ui/action-list';
 import { Button, IconButton } from '../../ui/button';
 import { EmptyState, IconIllustration } from '../../ui/empty-state';
+import { List } from '../../ui/list';
 import { Screen, ScrollScreen, useContentPadding } from '../../ui/screen';
 import { useSetSheet } from '../../ui/sheet-host';
 import { NoteCard } from './note-card';
@@ -119,12 +119,11 @@ const NotesScreen = observer(function NotesScreen({ event }: { event?: RaceEvent
   }
   return (
     <Screen header={header}>
-      <FlashList
+      <List
         data={entries}
         extraData={today}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <EntryCard entry={item} today={today} />}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={padding}
         ListHeaderComponent={eventNotesCard}
       />

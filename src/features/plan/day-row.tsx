@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
 import { DateStamp } from '../../components/date-stamp';
 import type { LocalDate } from '../../domain/dates/local-date';
 import { formatDate } from '../../domain/text/format-date';
@@ -10,6 +9,7 @@ import { useEventModel } from '../../stores/store-context';
 import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
 import { MIN_TARGET_SIZE, RADIUS, SPACING } from '../../ui/theme/metrics';
+import { usePalette } from '../../ui/theme/palette-context';
 import { Touchable } from '../../ui/touchable';
 import { DaySessions } from './day-sessions';
 
@@ -21,6 +21,7 @@ const DATE_COLUMN_STYLE = {
 
 export const DayRow = observer(function DayRow({ date }: { date: LocalDate }): ReactNode {
   const { event, today, isDone } = useEventModel();
+  const { colors } = usePalette();
   const isToday = date === today;
   // Nothing is planned from race day on, and nothing is logged ahead of today.
   const canAdd = isDone
@@ -49,21 +50,18 @@ export const DayRow = observer(function DayRow({ date }: { date: LocalDate }): R
       ) : (
         <Column style={DATE_COLUMN_STYLE}>{stamp}</Column>
       )}
-      <View style={[styles.sessions, isToday && styles.today]}>
+      <View
+        style={{
+          flex: 1,
+          paddingHorizontal: SPACING.md,
+          borderRadius: RADIUS.card,
+          borderWidth: 2,
+          borderColor: isToday ? colors.accent : colors.surface,
+          backgroundColor: colors.surface,
+        }}
+      >
         <DaySessions date={date} />
       </View>
     </Row>
   );
 });
-
-const styles = StyleSheet.create(({ colors }) => ({
-  sessions: {
-    flex: 1,
-    paddingHorizontal: SPACING.md,
-    borderRadius: RADIUS.card,
-    borderWidth: 2,
-    borderColor: colors.surface,
-    backgroundColor: colors.surface,
-  },
-  today: { borderColor: colors.accent },
-}));

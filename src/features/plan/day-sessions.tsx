@@ -35,12 +35,10 @@ export const DaySessions = observer(function DaySessions({
   const model = useEventModel();
   const races = useStores().events.all.filter(({ eventDate }) => eventDate === date);
   const rows = [
-    ...races.map((race) => <RaceRow key={race.id} race={race} />),
+    ...races.map((race) => <RaceRow key="race" race={race} />),
     ...model
       .listDaySessions(date)
-      .map((session) => (
-        <SessionItem key={session.id} session={session} hasOutline={hasOutlines} />
-      )),
+      .map((session) => <SessionItem key="session" session={session} hasOutline={hasOutlines} />),
   ];
   if (rows.length === 0) {
     return (
@@ -49,8 +47,9 @@ export const DaySessions = observer(function DaySessions({
       </Text>
     );
   }
+  // Keyed by position, so that turning the week updates the rows instead of mounting new ones.
   return rows.map((row, index) => (
-    <Fragment key={row.key}>
+    <Fragment key={index}>
       {index > 0 && <Divider />}
       {row}
     </Fragment>

@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { observer } from 'mobx-react-lite';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { EventTabHeader } from '../../components/navigation';
@@ -14,6 +14,7 @@ import { getWeekRange } from '../../domain/dates/week';
 import { useEventModel, useStores } from '../../stores/store-context';
 import { Button, IconButton } from '../../ui/button';
 import { Column } from '../../ui/layout';
+import { List } from '../../ui/list';
 import { Screen, useContentPadding } from '../../ui/screen';
 import { useSetSheet } from '../../ui/sheet-host';
 import { SwipePager } from '../../ui/swipe-pager';
@@ -63,11 +64,10 @@ export const PlanScreen = observer(function PlanScreen(): ReactNode {
   return (
     <Screen header={<EventTabHeader title="Plan" trailing={!isDone && adjustButton} />}>
       <SwipePager {...paging}>
-        <FlashList
+        <List
           ref={listRef}
           data={listDates(week)}
           renderItem={renderDay}
-          maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={{ ...padding, paddingBottom: MIN_TARGET_SIZE + SPACING.xl }}
           ListHeaderComponent={<WeekSummary week={week} {...paging} />}
         />

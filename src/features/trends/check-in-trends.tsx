@@ -1,10 +1,9 @@
-import { observer } from 'mobx-react-lite';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
+import type { LocalDate } from '../../domain/dates/local-date';
 import { getReadiness, type CheckIn } from '../../domain/model/check-in';
 import { computeMean } from '../../domain/numbers';
 import { formatRelativeDate } from '../../domain/text/format-date';
 import { formatInteger } from '../../domain/text/format-quantity';
-import { useStores } from '../../stores/store-context';
 import { LineChart } from '../../ui/charts/line-chart';
 import { Stat } from '../../ui/stat';
 import { Text } from '../../ui/text';
@@ -45,14 +44,20 @@ const RESTING_HR: Metric = {
   getValue: ({ restingHr }) => restingHr,
 };
 
-const CheckInTrend = observer(function CheckInTrend({
+interface CheckInTrendProps extends TrendProps {
+  today: LocalDate;
+  checkInsByDate: ReadonlyMap<LocalDate, CheckIn>;
+}
+
+const CheckInTrend = memo(function CheckInTrend({
   dates,
+  today,
+  checkInsByDate,
   metric,
-}: TrendProps & { metric: Metric }): ReactNode {
-  const { checkIns, clock } = useStores();
+}: CheckInTrendProps & { metric: Metric }): ReactNode {
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const values = dates.map((date) => {
-    const checkIn = checkIns.byDate.get(date);
+    const checkIn = checkInsByDate.get(date);
     return checkIn ? metric.getValue(checkIn) : null;
   });
   const readings = values.filter((value) => value !== null);
@@ -73,7 +78,7 @@ const CheckInTrend = observer(function CheckInTrend({
             value={shownValue === null ? '—' : `${shownValue}${metric.unit}`}
           />
           {shownDate !== undefined && (
-            <Text variant="caption">{formatRelativeDate(shownDate, clock.today)}</Text>
+            <Text variant="caption">{formatRelativeDate(shownDate, today)}</Text>
           )}
         </>
       }
@@ -84,7 +89,7 @@ const CheckInTrend = observer(function CheckInTrend({
         pointCount={dates.length}
         series={[{ values, color: metric.color, style: 'dotted' }]}
         includedValues={metric.getIncludedValues(mean)}
-        xLabels={listDateLabels(dates, clock.today)}
+        xLabels={listDateLabels(dates, today)}
         formatTick={formatInteger}
         selectedIndex={selectedIndex}
         onSelect={setSelectedIndex}
@@ -93,10 +98,11 @@ const CheckInTrend = observer(function CheckInTrend({
   );
 });
 
-export function ReadinessTrend({ dates }: TrendProps): ReactNode {
-  return <CheckInTrend dates={dates} metric={READINESS} />;
-}
-
-export function RestingHrTrend({ dates }: TrendProps): ReactNode {
-  return <CheckInTrend dates={dates} metric={RESTING_HR} />;
+export function CheckInTrends(props: CheckInTrendProps): ReactNode {
+  return (
+    <>
+      <CheckInTrend {...props} metric={READINESS} />
+      <CheckInTrend {...props} metric={RESTING_HR} />
+    </>
+  );
 }

@@ -1,21 +1,22 @@
-import { observer } from 'mobx-react-lite';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { formatRelativeDate } from '../../domain/text/format-date';
 import { formatInteger } from '../../domain/text/format-quantity';
-import { useEventModel, useStores } from '../../stores/store-context';
 import { LineChart } from '../../ui/charts/line-chart';
 import { Row } from '../../ui/layout';
 import { Stat } from '../../ui/stat';
 import { Text } from '../../ui/text';
+import type { TrainingTrendProps } from './training-trends';
 import { TrendCard } from './trend-card';
-import { alignByDate, describeTrainingData, listDateLabels, type TrendProps } from './trend-dates';
+import { alignByDate, describeTrainingData, listDateLabels } from './trend-dates';
 
 const EXPLANATION =
   'Fitness, the thick line, is your last 6 weeks of training. Fatigue, the thin one, is your last week. A good taper sheds fatigue and keeps nearly all the fitness.';
 
-export const FitnessTrend = observer(function FitnessTrend({ dates }: TrendProps): ReactNode {
-  const { fitnessPoints, today } = useEventModel();
-  const { log } = useStores().fitness;
+export const FitnessTrend = memo(function FitnessTrend({
+  dates,
+  trends,
+}: TrainingTrendProps): ReactNode {
+  const { fitnessPoints, today, log } = trends;
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const points = alignByDate(dates, fitnessPoints);
   const shownIndex = selectedIndex ?? dates.length - 1;

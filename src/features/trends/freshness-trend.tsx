@@ -1,5 +1,4 @@
-import { observer } from 'mobx-react-lite';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import {
   describeFreshness,
   FRESHNESS_CHART_PROPS,
@@ -7,11 +6,11 @@ import {
 } from '../../components/freshness';
 import { addDays } from '../../domain/dates/local-date';
 import { formatDate } from '../../domain/text/format-date';
-import { useEventModel, useStores } from '../../stores/store-context';
 import { LineChart } from '../../ui/charts/line-chart';
 
+import type { TrainingTrendProps } from './training-trends';
 import { MIN_DATA_POINTS, TrendCard } from './trend-card';
-import { alignByDate, describeTrainingData, listDateLabels, type TrendProps } from './trend-dates';
+import { alignByDate, describeTrainingData, listDateLabels } from './trend-dates';
 
 const EXPLANATION =
   'Fitness minus fatigue, each morning. Between +5 and +25 you’re fresh enough to race.';
@@ -20,26 +19,27 @@ const UNLOGGED_NOTE = 'Most of last week is unlogged and counts as rest, so this
 const BASELINE_NOTE =
   'For now this rests mostly on the usual week you entered, not on logged training.';
 
-export const FreshnessTrend = observer(function FreshnessTrend({ dates }: TrendProps): ReactNode {
-  const model = useEventModel();
-  const { log } = useStores().fitness;
-  const { today, forecastPoints, isFreshnessReliable } = model;
+export const FreshnessTrend = memo(function FreshnessTrend({
+  dates,
+  trends,
+}: TrainingTrendProps): ReactNode {
+  const { event, today, log, forecastPoints, isFreshnessReliable } = trends;
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
 
   const lastIndex = dates.length - 1;
-  const pastPoints = alignByDate(dates, model.fitnessPoints);
+  const pastPoints = alignByDate(dates, trends.fitnessPoints);
   const points = [...pastPoints, ...forecastPoints.slice(1)];
   const values = points.map((point) => point?.freshness ?? null);
   const shownIndex = selectedIndex ?? lastIndex;
-  const shownDate = addDays(model.trendEndDate, shownIndex - lastIndex);
+  const shownDate = addDays(trends.endDate, shownIndex - lastIndex);
   const currentValue = values[lastIndex] ?? 0;
   const raceValue = forecastPoints.length > 1 ? forecastPoints.at(-1)?.freshness : undefined;
   const trainingData = describeTrainingData(dates, log);
   const notes = [
     EXPLANATION,
     raceValue !== undefined && trainingData.dataPointCount >= MIN_DATA_POINTS && FORECAST_NOTE,
-    !isFreshnessReliable && model.event.isActive && UNLOGGED_NOTE,
-    model.isFitnessMostlyEstimated && BASELINE_NOTE,
+    !isFreshnessReliable && event.isActive && UNLOGGED_NOTE,
+    trends.isFitnessMostlyEstimated && BASELINE_NOTE,
   ];
 
   return (
@@ -57,7 +57,7 @@ export const FreshnessTrend = observer(function FreshnessTrend({ dates }: TrendP
           {raceValue !== undefined && (
             <FreshnessFigure
               label="Race-day estimate"
-              caption={formatDate(model.event.eventDate)}
+              caption={formatDate(event.eventDate)}
               value={raceValue}
             />
           )}

@@ -1,32 +1,28 @@
-import { observer } from 'mobx-react-lite';
-import { useState, type ReactNode } from 'react';
-import { getWeekRange } from '../../domain/dates/week';
+import { memo, useState, type ReactNode } from 'react';
 import { formatDate, formatDateRange } from '../../domain/text/format-date';
 import { formatInteger, formatPercent } from '../../domain/text/format-quantity';
-import { useEventModel, useStores } from '../../stores/store-context';
 import { PairedBarChart } from '../../ui/charts/paired-bar-chart';
 import { Stat } from '../../ui/stat';
 import { Text } from '../../ui/text';
+import type { TrainingTrendProps } from './training-trends';
 import { TrendCard } from './trend-card';
-import { describeTrainingData, type TrendProps } from './trend-dates';
+import { describeTrainingData } from './trend-dates';
 
 const EXPLANATION =
   'Load is minutes times effort. Outlined bars are what was planned; filled bars are what you completed.';
 
-export const WeeklyLoadTrend = observer(function WeeklyLoadTrend({ dates }: TrendProps): ReactNode {
-  const model = useEventModel();
-  const { settings, fitness } = useStores();
+export const WeeklyLoadTrend = memo(function WeeklyLoadTrend({
+  dates,
+  trends,
+}: TrainingTrendProps): ReactNode {
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
-  const weeks = dates
-    .filter((_, index) => index % 7 === 6)
-    .map((date) => getWeekRange(date, settings.current.weekStart))
-    .map((range) => ({ range, ...model.computeTotals(range) }));
+  const weeks = trends.weeks.slice(-dates.length / 7);
   const shownWeek = weeks[selectedIndex ?? -1] ?? weeks.at(-1);
   if (!shownWeek) return null;
 
   return (
     <TrendCard
-      {...describeTrainingData(dates, fitness.log)}
+      {...describeTrainingData(dates, trends.log)}
       explanation={EXPLANATION}
       figures={
         <>

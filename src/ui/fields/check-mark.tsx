@@ -1,5 +1,5 @@
-import { useEffect, useRef, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -12,37 +12,47 @@ import { usePalette } from '../theme/palette-context';
 
 const SIZE = 28;
 
-/** The indicator of a checkbox. It pulses when it becomes checked, unless motion is reduced. */
-export function CheckMark({ isChecked }: { isChecked: boolean }): ReactNode {
-  const { colors } = usePalette();
+const styles = StyleSheet.create({
+  circle: {
+    width: SIZE,
+    height: SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.pill,
+    borderWidth: 2,
+  },
+});
+
+/** Pulses once when mounted, unless motion is reduced. */
+function PulsingView({ style, ...props }: ViewProps): ReactNode {
   const scale = useSharedValue(1);
-  const wasCheckedRef = useRef(isChecked);
   const animatedStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
 
   useEffect(() => {
-    if (isChecked && !wasCheckedRef.current) {
-      const timing = { duration: MOTION_DURATION_MS / 2 };
-      scale.set(withSequence(withTiming(1.2, timing), withTiming(1, timing)));
-    }
-    wasCheckedRef.current = isChecked;
-  }, [isChecked, scale]);
+    const timing = { duration: MOTION_DURATION_MS / 2 };
+    scale.set(withSequence(withTiming(1.2, timing), withTiming(1, timing)));
+  }, [scale]);
 
+  return <Animated.View style={[style, animatedStyle]} {...props} />;
+}
+
+/** The indicator of a checkbox. It pulses when it becomes checked. */
+export function CheckMark({ isChecked }: { isChecked: boolean }): ReactNode {
+  const { colors } = usePalette();
+  const [wasEverUnchecked, setWasEverUnchecked] = useState(!isChecked);
+  if (!isChecked && !wasEverUnchecked) setWasEverUnchecked(true);
+  // An animated view is slow to mount, so a list's marks go without one until they are tapped.
+  const Circle = isChecked && wasEverUnchecked ? PulsingView : View;
   return (
-    <Animated.View style={animatedStyle}>
-      <View
-        style={{
-          width: SIZE,
-          height: SIZE,
-          alignItems: 'center',
-          justifyContent: 'center',
-          borderRadius: RADIUS.pill,
-          borderWidth: 2,
-          borderColor: isChecked ? colors.success : colors.outline,
-          backgroundColor: isChecked ? colors.success : undefined,
-        }}
-      >
-        {isChecked && <Icon name="check" color="onAccent" size={17} />}
-      </View>
-    </Animated.View>
+    <Circle
+      style={[
+        styles.circle,
+        isChecked
+          ? { borderColor: colors.success, backgroundColor: colors.success }
+          : { borderColor: colors.outline },
+      ]}
+    >
+      {isChecked && <Icon name="check" color="onAccent" size={17} />}
+    </Circle>
   );
 }

@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { Observer, observer } from 'mobx-react-lite';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { useEditor } from '../../../components/form/use-editor';
@@ -9,6 +9,7 @@ import { formatInteger } from '../../../domain/text/format-quantity';
 import type { ImportReview } from '../../../stores/import-review';
 import { Chips } from '../../../ui/fields/chips';
 import { Column } from '../../../ui/layout';
+import { List } from '../../../ui/list';
 import { Screen, useContentPadding } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
 import { SPACING } from '../../../ui/theme/metrics';
@@ -66,7 +67,7 @@ export const ReviewScreen = observer(function ReviewScreen({
 
   return (
     <Screen header={<ModalHeader title="Review import" />}>
-      <FlashList<ListItem>
+      <List<ListItem>
         ref={listRef}
         data={lists[listName]}
         renderItem={({ item }) =>
@@ -76,7 +77,6 @@ export const ReviewScreen = observer(function ReviewScreen({
             <ActivityRow activity={item} review={review} />
           )
         }
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={useContentPadding({ hasBottomBar: true })}
         ListHeaderComponent={
           <Column gap="md" style={{ paddingBottom: SPACING.md }}>
