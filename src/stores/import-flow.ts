@@ -106,7 +106,10 @@ export class ImportFlow {
     const { sportMappings } = this.stores.data.tables;
     const source = new ImportSource(files, this.getTarget(), sportMappings.all);
     await source.refreshActivities();
-    return { name: 'review', review: new ImportReview(source) };
+    const review = new ImportReview(source);
+    review.prepareSummary();
+    await yieldToEventLoop({});
+    return { name: 'review', review };
   }
 
   private getTarget(): ImportTarget {

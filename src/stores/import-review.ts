@@ -1,4 +1,4 @@
-import { makeAutoObservable, observableRef } from 'mobx';
+import { computed, makeAutoObservable, observableRef } from 'mobx';
 import { DEFAULT_IMPORT_RPE } from '../domain/import/estimate-rpe';
 import type { SportChoice } from '../domain/import/import-activity';
 import { createImportChanges } from '../domain/import/import-changes';
@@ -24,7 +24,11 @@ export class ImportReview {
   private isEdited = false;
 
   constructor(readonly source: ImportSource) {
-    makeAutoObservable<this, 'overrides'>(this, { source: false, overrides: observableRef });
+    makeAutoObservable<this, 'overrides'>(this, {
+      source: false,
+      overrides: observableRef,
+      summary: computed({ keepAlive: true }),
+    });
   }
 
   /** Plain values, since reading an observable for each of 50,000 activities is slow. */
@@ -55,6 +59,11 @@ export class ImportReview {
 
   get hasUnsavedChoices(): boolean {
     return this.isEdited && !this.isSaving;
+  }
+
+  /** Matches the activities now, so that the review's first render does not have to. */
+  prepareSummary(): ImportSummary {
+    return this.summary;
   }
 
   chooseSport(questionKeys: readonly string[], choice: SportChoice): Promise<void> {

@@ -8,15 +8,15 @@ import { listIds } from '../domain/model/change-set';
  */
 export class RecordIndex<Key, Row extends { id: string }> {
   private groups = new Map<Key, readonly Row[]>();
-  /** Holds an atom only for the keys that are being observed. */
+  /** Holds an atom only for the keys that have been read. */
   private readonly atoms = new Map<Key, IAtom>();
 
   constructor(private readonly getKey: (row: Row) => Key) {}
 
   get(key: Key): readonly Row[] | undefined {
-    const atom =
-      this.atoms.get(key) ?? createAtom('RecordIndex', undefined, () => this.atoms.delete(key));
-    if (atom.reportObserved()) this.atoms.set(key, atom);
+    const atom = this.atoms.get(key) ?? createAtom('RecordIndex');
+    this.atoms.set(key, atom);
+    atom.reportObserved();
     return this.groups.get(key);
   }
 

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router, useLocalSearchParams } from 'expo-router';
+import { untracked } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import { useMemo, useState, type ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
@@ -66,7 +67,9 @@ export const EventEditorScreen = observer(function EventEditorScreen(): ReactNod
   const isRestart = mode === 'restart';
   const { today } = clock;
   // Read once: the preview must not count the event twice while the editor closes after a save.
-  const [storedContext] = useState(() => fitness.getPreviewContext(eventId, isRestart));
+  const [storedContext] = useState(() =>
+    untracked(() => fitness.getPreviewContext(eventId, isRestart)),
+  );
   const context = useMemo(() => ({ ...storedContext, today }), [storedContext, today]);
   const event = context.stored?.event;
   const schemas = useMemo(

@@ -1,6 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { Observer, observer } from 'mobx-react-lite';
-import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, useRef, useState, type ReactNode } from 'react';
 import { useEditor } from '../../../components/form/use-editor';
 import { ModalHeader } from '../../../components/navigation';
 import { useDependencies } from '../../../dependencies';
@@ -53,6 +53,8 @@ export const ReviewScreen = observer(function ReviewScreen({
   );
   const listName =
     lists[chosenListName].length > 0 ? chosenListName : (listOptions[0]?.value ?? 'new');
+  // The rows follow the header in a task of their own, so that neither blocks input for long.
+  const items = useDeferredValue<ListItem[]>(lists[listName], []);
   const refusedFiles = files.filter(({ failure }) => failure !== null);
 
   async function submitReview(): Promise<void> {
@@ -69,7 +71,7 @@ export const ReviewScreen = observer(function ReviewScreen({
     <Screen header={<ModalHeader title="Review import" />}>
       <List<ListItem>
         ref={listRef}
-        data={lists[listName]}
+        data={items}
         renderItem={({ item }) =>
           'reason' in item ? (
             <LeftOutRow entry={item} />
