@@ -4,6 +4,7 @@ import { createEmptySnapshot, type Snapshot } from '../../src/domain/model/chang
 import { NOTE_TAGS } from '../../src/domain/model/recovery-note';
 import { isPending, type Session } from '../../src/domain/model/session';
 import { computeReadiness } from '../../src/domain/readiness/compute-readiness';
+import { createSession } from '../../src/domain/sessions/create-session';
 import { createPresetDraft, createTypicalCheckIn } from './scenario-athlete';
 
 const RACE_CYCLE = [
@@ -15,10 +16,13 @@ const RACE_CYCLE = [
 const DAYS_BETWEEN_RACES = 91;
 const DAYS_TO_LAST_RACE = 9;
 const NOTES_PER_YEAR = 100;
+/** With the 568 that a year's plans hold, these make 600 sessions. */
+const UNPLANNED_SESSIONS_PER_YEAR = 32;
 
 /**
- * Generates, per year, 4 events, about 600 sessions, 365 check-ins and 100 notes. The last event
- * is active and mid-taper on `today`. The result depends only on the arguments.
+ * Generates, per year, 4 events, 600 sessions, 365 check-ins and 100 notes. The last event
+ * is active and mid-taper on `today`. `yearCount` is a multiple of 0.25. The result depends only
+ * on the arguments.
  */
 export function generateHistory(today: LocalDate, yearCount: number): Snapshot {
   let idCount = 0;
@@ -48,15 +52,29 @@ export function generateHistory(today: LocalDate, yearCount: number): Snapshot {
   const logSession = (session: Session): Session =>
     isPending(session) && session.date < today ? { ...session, status: 'completed' } : session;
   const dates = listDates({
-    startDate: addDays(today, -365 * yearCount),
+    startDate: addDays(today, -Math.floor(365 * yearCount)),
     endDate: addDays(today, -1),
   });
   const checkInDrafts = dates.map(createTypicalCheckIn);
+  const spreadDates = (countPerYear: number): LocalDate[] =>
+    Array.from(
+      { length: countPerYear * yearCount },
+      (_, index) => dates[Math.floor((index * 365) / countPerYear)] ?? today,
+    );
+  const unplannedSessions = spreadDates(UNPLANNED_SESSIONS_PER_YEAR).map((date) =>
+    createSession(
+      { eventId: null, date, kind: 'other', status: 'completed', actualMinutes: 40, actualRpe: 2 },
+      { today: date, now: `${date}T18:00:00.000Z`, createId },
+    ),
+  );
   return {
     ...createEmptySnapshot(),
     events: changeSets.flatMap(({ events }) => events?.saved ?? []),
     baselineVolumes: changeSets.flatMap(({ baselineVolumes }) => baselineVolumes?.saved ?? []),
-    sessions: changeSets.flatMap(({ sessions }) => sessions?.saved ?? []).map(logSession),
+    sessions: changeSets
+      .flatMap(({ sessions }) => sessions?.saved ?? [])
+      .map(logSession)
+      .concat(unplannedSessions),
     checkIns: checkInDrafts.map((draft, index) => ({
       ...draft,
       id: createId(),
@@ -66,8 +84,7 @@ export function generateHistory(today: LocalDate, yearCount: number): Snapshot {
       ),
       updatedAt: `${draft.date}T07:00:00.000Z`,
     })),
-    recoveryNotes: Array.from({ length: NOTES_PER_YEAR * yearCount }, (_, index) => {
-      const date = dates[Math.floor((index * 365) / NOTES_PER_YEAR)] ?? today;
+    recoveryNotes: spreadDates(NOTES_PER_YEAR).map((date, index) => {
       const tag = NOTE_TAGS[index % NOTE_TAGS.length] ?? null;
       return {
         id: createId(),

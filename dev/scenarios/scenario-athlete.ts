@@ -49,7 +49,7 @@ export function createPresetDraft(
 /** Returns plausible answers that vary with `date`, and are the same for the same date. */
 export function createTypicalCheckIn(date: LocalDate): CheckInDraft {
   const pickValue = (values: number[], stride: number): number =>
-    values[(toEpochDay(date) * stride) % values.length] ?? 0;
+    values[Math.abs(toEpochDay(date) * stride) % values.length] ?? 0;
   return {
     date,
     sleepHours: pickValue([7.75, 7, 8, 6.5, 7.5], 2),
