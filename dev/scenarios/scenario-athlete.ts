@@ -101,15 +101,15 @@ export class ScenarioAthlete {
     );
   }
 
-  /** Logs every pending session up to `lastDay`, skipping one in 17. */
+  /** Logs every pending session up to `lastDay`, skipping one in 17 before today. */
   async followPlan(eventId: string, lastDay: number): Promise<void> {
     this.setDay(Math.min(0, lastDay));
     const dueSessions = this.stores.events
       .listSessions(eventId)
       .filter((session) => isPending(session) && session.date <= this.getDate(lastDay));
-    const statuses = dueSessions.map(({ id }, index): [string, SessionStatus] => [
+    const statuses = dueSessions.map(({ id, date }, index): [string, SessionStatus] => [
       id,
-      index % 17 === 12 ? 'skipped' : 'completed',
+      index % 17 === 12 && date < this.today ? 'skipped' : 'completed',
     ]);
     await this.stores.sessions.logSessions(eventId, new Map(statuses));
   }

@@ -147,7 +147,10 @@ export const EDITOR_STATES: AppState[] = [
     name: 'check-in-override',
     scenario: 'mid-taper',
     path: '/check-in',
-    prepare: createPress('Set my own score'),
+    prepare: async (page) => {
+      await createPress('Set my own score')(page);
+      await createPress('Decrease My score')(page);
+    },
   },
   {
     name: 'check-in-earlier',

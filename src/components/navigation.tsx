@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { IconButton } from '../ui/button';
+import { Button, IconButton } from '../ui/button';
 import { EmptyState, IconIllustration } from '../ui/empty-state';
 import { Header } from '../ui/header';
 import { ScrollScreen } from '../ui/screen';
@@ -43,8 +43,10 @@ export function NotFoundScreen(): ReactNode {
       <EmptyState
         illustration={<IconIllustration name="flag" />}
         title="Nothing here"
-        message="It may have been deleted. Go back to see your events."
-      />
+        message="It may have been deleted."
+      >
+        <Button label="See your events" onPress={goToEvents} />
+      </EmptyState>
     </ScrollScreen>
   );
 }

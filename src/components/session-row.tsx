@@ -20,7 +20,7 @@ interface SessionRowProps {
   session: Session;
   state: SessionState;
   distanceUnit: DistanceUnit;
-  /** The workout in one line, or empty. */
+  /** The workout's steps, or empty. */
   outline: string;
   onPress: () => void;
   onLongPress?: () => void;

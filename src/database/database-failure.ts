@@ -1,5 +1,9 @@
 export type DatabaseFailure = 'newer' | 'corrupt' | 'locked' | 'full' | 'migration' | 'unknown';
 
+export function getErrorMessage(error: unknown): string {
+  return error instanceof Error ? error.message : String(error);
+}
+
 export class NewerDatabaseError extends Error {
   constructor(migrationName: string) {
     super(`the database has the unknown migration ${migrationName}`);
@@ -8,7 +12,7 @@ export class NewerDatabaseError extends Error {
 
 export class MigrationError extends Error {
   constructor(cause: unknown) {
-    super(`migration failed: ${String(cause)}`, { cause });
+    super(`migration failed: ${getErrorMessage(cause)}`, { cause });
   }
 }
 

@@ -1,15 +1,19 @@
 import { makeObservable, observableRef, runInAction } from 'mobx';
-import { classifyDatabaseFailure, type DatabaseFailure } from '../database/database-failure';
+import {
+  classifyDatabaseFailure,
+  getErrorMessage,
+  type DatabaseFailure,
+} from '../database/database-failure';
 import type { SqliteConnection } from '../database/dialect';
 import type { Dependencies } from '../dependencies';
 import { openStores, type RootStore, type StoreDependencies } from './root-store';
 
-export type StartupFailure = DatabaseFailure;
+export type { DatabaseFailure };
 
 type StartupState =
   | { status: 'opening' }
   | { status: 'ready'; stores: RootStore }
-  | { status: 'failed'; failure: StartupFailure; detail: string };
+  | { status: 'failed'; failure: DatabaseFailure; detail: string };
 
 /** Opens the database, and holds the stores or the reason that it could not be opened. */
 export class StartupStore {
@@ -63,7 +67,7 @@ export class StartupStore {
       this.setState({
         status: 'failed',
         failure: classifyDatabaseFailure(error),
-        detail: String(error),
+        detail: getErrorMessage(error),
       });
     }
   }

@@ -14,6 +14,8 @@ const VARIANTS = {
   surface: { fill: 'surface', content: 'textPrimary' },
   /** For use on a card. */
   subtle: { fill: 'control', content: 'textPrimary' },
+  /** For use on an inverse card. */
+  raised: { fill: 'thumb', content: 'textPrimary' },
   danger: { fill: 'danger', content: 'onAccent' },
   plain: { fill: null, content: 'textSecondary' },
 } satisfies Record<string, { fill: ColorName | null; content: ColorName }>;

@@ -62,7 +62,7 @@ export function Sheet({ title, footer, isTyping = false, children }: SheetProps)
       ref={sheetRef}
       enablePanDownToClose
       backgroundStyle={{
-        backgroundColor: colors.background,
+        backgroundColor: colors.sheet,
         padding: 0,
         borderTopLeftRadius: 24,
         borderTopRightRadius: 24,

@@ -6,7 +6,7 @@ import type { ColorName } from './theme/colors';
 import { RADIUS } from './theme/metrics';
 import { usePalette } from './theme/palette-context';
 
-interface StatProps {
+export interface StatProps {
   label: string;
   value: string;
   caption?: string;

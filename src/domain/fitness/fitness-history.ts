@@ -93,6 +93,12 @@ export function computeMorningState(history: FitnessHistory, date: LocalDate): F
   return series.at(-1) ?? null;
 }
 
+/** Lists the dates up to `endDate` on which a series already running restarts at a baseline. */
+export function listRestartDates(history: FitnessHistory, endDate: LocalDate): LocalDate[] {
+  const origin = findInitialLoads(history, { startDate: endDate, endDate });
+  return [...(origin?.initialLoads.keys() ?? [])].filter((date) => date !== origin?.startDate);
+}
+
 /** True while fitness on `date` still rests mostly on a starting value rather than logged load. */
 export function isMostlyEstimated(history: FitnessHistory, date: LocalDate): boolean {
   const origin = findInitialLoads(history, { startDate: date, endDate: date });

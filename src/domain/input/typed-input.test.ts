@@ -2,6 +2,7 @@ import { buildEventDraft, buildSession, TODAY } from '../../../test/support/buil
 import { parseDistance } from '../text/distance';
 import { createEventSchemas } from './event-form';
 import { applyRaceType, createEmptyEventValues, toEventValues } from './event-form-values';
+import { noteSchema } from './note-form';
 import { NUMBER_FIELDS, readField, stepField } from './number-fields';
 import { parseDuration } from './parse-number';
 import { convertDistanceText, createSessionSchema, toSessionValues } from './session-form';
@@ -168,4 +169,10 @@ describe('session form', () => {
       { path: ['kind'] },
     ]);
   });
+});
+
+test.each(['1899-12-31', '2200-01-01'])('rejects the date %s, which no backup can hold', (date) => {
+  expect(noteSchema.safeParse({ date, tag: null, text: 'Calf' }).error.issues).toMatchObject([
+    { path: ['date'], message: 'Choose a nearer date' },
+  ]);
 });

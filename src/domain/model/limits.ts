@@ -22,3 +22,6 @@ export const LIMITS = {
 export const MAX_NAME_LENGTH = 120;
 export const MAX_NOTE_LENGTH = 10_000;
 export const MAX_EVENT_YEARS_AHEAD = 2;
+
+/** The fitness series has a point for every day since the first date, so the years need a bound. */
+export const SUPPORTED_CENTURY_PATTERN = /^(19|20|21)/;

@@ -24,7 +24,7 @@ test.each(WORKOUTS)(
 
 test('describes run intervals as warm-up, repeats and cool-down', () => {
   expect(summarizeOutline(outlineWorkout('run', 'intervals', 45))).toBe(
-    '10 min warm-up, 6 × 3 min hard with 2 min jog, 5 min cool-down',
+    '10 min warm-up\n6 × 3 min hard with 2 min jog\n5 min cool-down',
   );
 });
 

@@ -195,12 +195,12 @@ export function outlineWorkout(
   }
 }
 
-/** Returns the steps in one line, or an empty string when there are none. */
+/** Returns one line per step, or an empty string when there are none. */
 export function summarizeOutline(steps: readonly OutlineStep[]): string {
   if (steps.length === 1) return steps[0]?.detail ?? '';
   return steps
     .map(({ title, minutes }) =>
       /^\d/.test(title) ? title : `${minutes} min ${title.toLowerCase()}`,
     )
-    .join(', ');
+    .join('\n');
 }

@@ -64,7 +64,7 @@ export function computeReadiness(
 export function explainReadiness(
   checkIn: CheckInAnswers,
   priorCheckIns: readonly CheckInAnswers[],
-): { raising: ReadinessFactor[]; lowering: ReadinessFactor[] } {
+): { raising: ScaleName[]; lowering: ReadinessFactor[] } {
   const listScales = (scores: number[]): ScaleName[] =>
     scores.flatMap((score) => SCALE_NAMES.filter((name) => getScaleScore(checkIn, name) === score));
   return {

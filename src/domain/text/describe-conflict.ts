@@ -5,7 +5,7 @@ import { KIND_LABELS } from './session-labels';
 
 export function describeConflict(conflict: PatternConflict): string {
   if (conflict.reason === 'crowdedDays') {
-    return 'The days you can’t train leave more than 3 sessions, or two interval sessions, on one day. Free up a day.';
+    return 'The days you can’t train leave more than three sessions, or two interval sessions, on one day. Free up a day.';
   }
   const sportName = KIND_LABELS[conflict.sport];
   switch (conflict.reason) {

@@ -40,7 +40,10 @@ export function formatWeekday(
 
 export function formatDateRange({ startDate, endDate }: DateRange): string {
   const endText = formatDate(endDate, 'dayMonth');
-  return startDate === endDate ? endText : `${formatDate(startDate, 'dayMonth')} – ${endText}`;
+  if (startDate === endDate) return endText;
+  const isSameMonth = startDate.slice(0, 7) === endDate.slice(0, 7);
+  const isDayFirst = endText.startsWith(formatDate(endDate, 'day'));
+  return `${formatDate(startDate, isSameMonth && isDayFirst ? 'day' : 'dayMonth')} – ${endText}`;
 }
 
 /** Adds the year only when it is not the current one. */

@@ -69,6 +69,38 @@ function describeExpectation(event: RaceEvent, today: LocalDate): string {
   return 'Feeling heavy or restless mid-taper is normal. Resist testing your fitness.';
 }
 
+const HEALTH_TEXTS = {
+  illness: {
+    icon: 'ill',
+    reason: 'You’re feeling ill.',
+    referral: 'See a doctor if it persists.',
+    raceWeekWarning: FEVER_WARNING,
+  },
+  injury: {
+    icon: 'injury',
+    reason: 'You noted an injury in the last 2 days.',
+    referral: 'See a physio or doctor if it persists.',
+    raceWeekWarning: ' Don’t race through sharp pain, or with a fever or chest symptoms.',
+  },
+} as const;
+
+function describeHealthProblem(
+  { rule, isRaceWeek }: Extract<Advice, { rule: 'illness' | 'injury' }>,
+  isRaceDay: boolean,
+): AdviceText {
+  const { icon, reason, referral, raceWeekWarning } = HEALTH_TEXTS[rule];
+  const reassurance = isRaceDay
+    ? 'There will be other races.'
+    : 'A few days off cost almost no fitness.';
+  return {
+    icon,
+    color: 'danger',
+    title: isRaceDay ? 'Your health comes first' : 'Rest today',
+    message: `${reason} ${reassurance} ${referral}${isRaceWeek ? raceWeekWarning : ''}`,
+    actionLabel: 'Skip today’s training',
+  };
+}
+
 function describeLowReadiness({
   readiness,
   remedy,
@@ -115,7 +147,7 @@ function describeUnderBand(
   { freshness, remedy }: Extract<Advice, { rule: 'underBand' }>,
   isTapering: boolean,
 ): AdviceText {
-  const reason = `Your race-morning estimate is ${formatSigned(freshness)} points, short of fresh.`;
+  const reason = `Your race-day estimate is ${formatSigned(freshness)} points, short of fresh.`;
   if (!remedy && !isTapering) {
     return {
       icon: 'info',
@@ -147,19 +179,8 @@ export function describeAdvice(advice: Advice, event: RaceEvent, today: LocalDat
   if (raceMorningText) return raceMorningText;
   switch (advice.rule) {
     case 'illness':
-    case 'injury': {
-      const reason =
-        advice.rule === 'illness'
-          ? 'You’re feeling ill.'
-          : 'You noted an injury in the last 2 days.';
-      return {
-        icon: advice.rule === 'illness' ? 'ill' : 'injury',
-        color: 'danger',
-        title: 'Rest today',
-        message: `${reason} A few days off cost almost no fitness. See a doctor or physio if it persists.${advice.isRaceWeek ? FEVER_WARNING : ''}`,
-        actionLabel: 'Skip today’s training',
-      };
-    }
+    case 'injury':
+      return describeHealthProblem(advice, phase === 'race');
     case 'afterIllness':
       return {
         icon: 'ill',
@@ -176,7 +197,7 @@ export function describeAdvice(advice: Advice, event: RaceEvent, today: LocalDat
       return {
         icon: 'checklist',
         color: 'warning',
-        title: 'Catch up your log',
+        title: 'Catch up on your log',
         message: `${formatQuantity(advice.sessionCount, 'past session isn’t', 'past sessions aren’t')} logged. That reads as rest, which makes your race-day estimate unreliable.`,
         actionLabel: 'Log sessions',
       };
@@ -187,14 +208,14 @@ export function describeAdvice(advice: Advice, event: RaceEvent, today: LocalDat
         icon: 'trendUp',
         color: 'info',
         title: 'Stay sharp',
-        message: `Your race-morning estimate is ${formatSigned(advice.freshness)} points, more rested than you need. Keep the planned intensity and skip nothing more, but don’t add training.`,
+        message: `Your race-day estimate is ${formatSigned(advice.freshness)} points, more rested than you need. Keep the planned intensity and skip nothing more, but don’t add training.`,
       };
     case 'onTrack':
       return {
         icon: 'target',
         color: 'success',
         title: 'On track',
-        message: `Your race-morning estimate is ${formatSigned(advice.freshness)} points. ${describeExpectation(event, today)}`,
+        message: `Your race-day estimate is ${formatSigned(advice.freshness)} points. ${describeExpectation(event, today)}`,
       };
   }
 }

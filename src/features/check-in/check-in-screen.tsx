@@ -105,7 +105,9 @@ const CheckInForm = observer(function CheckInForm({
       <FormScreen
         header={
           <ModalHeader
-            title={`Check-in · ${formatRelativeDate(date, today)}`}
+            title={
+              date === today ? 'Today’s check-in' : `Check-in · ${formatRelativeDate(date, today)}`
+            }
             trailing={
               hasHistoryButton && (
                 <IconButton
@@ -128,7 +130,7 @@ const CheckInForm = observer(function CheckInForm({
           </>
         }
       >
-        <ReadinessSummary priorCheckIns={priorCheckIns} />
+        <ReadinessSummary priorCheckIns={priorCheckIns} isUnanswered={!existing && !isDirty} />
         <Card>
           <FormStepper name="sleepHours" label="Sleep" field={NUMBER_FIELDS.sleepMinutes} />
           <ScaleField name="sleepQuality" />

@@ -17,7 +17,7 @@ test('updates the score and its reasons as the athlete answers', async () => {
   await selectOption('Soreness 4, Sore');
 
   expect(screen.getByText('Readiness 54 · Fair')).toBeOnTheScreen();
-  expect(screen.getByText('Mood lifts it. Soreness holds it back.')).toBeOnTheScreen();
+  expect(screen.getByText('Good mood lifts it. Soreness holds it back.')).toBeOnTheScreen();
 });
 
 test('stores illness without changing the score', async () => {
@@ -43,7 +43,7 @@ test('drops an override that is switched off again', async () => {
   const { connection } = await renderApp({ url: '/check-in' });
   await pressButton('Set my own score');
 
-  await pressButton('Use my answers’ score');
+  await pressButton('Score it from my answers');
   await pressButton('Save check-in');
 
   expect(readCheckIns(connection)).toMatchObject([{ readinessOverride: null }]);

@@ -17,6 +17,8 @@ import { describeReadinessFactors } from './scale-labels';
 
 interface ReadinessProps {
   priorCheckIns: readonly CheckIn[];
+  /** True while a new check-in holds only its default answers. */
+  isUnanswered: boolean;
 }
 
 function useLiveReadiness(priorCheckIns: readonly CheckIn[]): {
@@ -38,7 +40,9 @@ function useLiveReadiness(priorCheckIns: readonly CheckIn[]): {
 }
 
 /** Keeps the score in view beside Save while the questions scroll. */
-export function LiveReadinessLine({ priorCheckIns }: ReadinessProps): ReactNode {
+export function LiveReadinessLine({
+  priorCheckIns,
+}: Pick<ReadinessProps, 'priorCheckIns'>): ReactNode {
   const { shown } = useLiveReadiness(priorCheckIns);
   useChangeAnnouncement(`Readiness ${shown}`);
   return (
@@ -48,11 +52,14 @@ export function LiveReadinessLine({ priorCheckIns }: ReadinessProps): ReactNode 
   );
 }
 
-export function ReadinessSummary({ priorCheckIns }: ReadinessProps): ReactNode {
+export function ReadinessSummary({ priorCheckIns, isUnanswered }: ReadinessProps): ReactNode {
   const { setValue } = useFormContext<CheckInFormValues>();
   const { values, computed, shown } = useLiveReadiness(priorCheckIns);
   const isCompact = useIsCompact();
   const isOverridden = values.readinessOverride !== null;
+  const headline = values.isIll ? 'Rest while you’re ill' : describeReadiness(shown).headline;
+  // Offsets the padding of the text button's touch target, which large text fills.
+  const marginBottom = isCompact ? 0 : -SPACING.md;
 
   function toggleOverride(): void {
     setValue('readinessOverride', isOverridden ? null : NUMBER_FIELDS.readiness.format(computed), {
@@ -64,20 +71,22 @@ export function ReadinessSummary({ priorCheckIns }: ReadinessProps): ReactNode {
   return (
     <Card>
       <Row gap="lg">
-        <ReadinessRing readiness={shown} isMuted={values.isIll} isLarge={!isCompact} />
-        <Column isFlexible style={{ marginBottom: -SPACING.md }}>
+        <ReadinessRing
+          readiness={shown}
+          isMuted={values.isIll || isUnanswered}
+          isLarge={!isCompact}
+        />
+        <Column isFlexible style={{ marginBottom }}>
           <Text variant="label">Readiness</Text>
-          <Text variant="heading">
-            {values.isIll ? 'Rest while you’re ill' : describeReadiness(shown).headline}
-          </Text>
+          <Text variant="heading">{isUnanswered ? 'How do you feel?' : headline}</Text>
           {/* The reserved height keeps the questions from moving under the finger. */}
-          <Text variant="caption" style={{ minHeight: 54, marginBottom: -SPACING.md }}>
+          <Text variant="caption" style={{ minHeight: 54, marginBottom }}>
             {isOverridden
               ? `Your own score. From your answers it would be ${computed}.`
               : describeReadinessFactors(explainReadiness(readAnswers(values), priorCheckIns))}
           </Text>
           <TextButton
-            label={isOverridden ? 'Use my answers’ score' : 'Set my own score'}
+            label={isOverridden ? 'Score it from my answers' : 'Set my own score'}
             onPress={toggleOverride}
           />
         </Column>

@@ -19,19 +19,29 @@ export const SCALES: Record<ScaleName, { label: string; meanings: readonly strin
   appetite: { label: 'Appetite', meanings: ['None', 'Poor', 'Okay', 'Good', 'Hearty'] },
 };
 
-const RAISING_NAMES: Partial<Record<ReadinessFactor, string>> = {
+const RAISING_NAMES: Record<ScaleName, string> = {
+  sleepQuality: 'good sleep',
   fatigue: 'low fatigue',
   soreness: 'low soreness',
+  mood: 'good mood',
+  energy: 'high energy',
   stress: 'low stress',
+  appetite: 'a good appetite',
+};
+
+const LOWERING_NAMES: Record<ReadinessFactor, string> = {
+  sleepQuality: 'poor sleep',
+  fatigue: 'fatigue',
+  soreness: 'soreness',
+  mood: 'low mood',
+  energy: 'low energy',
+  stress: 'stress',
+  appetite: 'a poor appetite',
+  shortSleep: 'a short night',
+  raisedRestingHr: 'a raised resting heart rate',
 };
 
 const MAX_NAMED_FACTORS = 2;
-
-function getFactorName(factor: ReadinessFactor): string {
-  if (factor === 'shortSleep') return 'short sleep';
-  if (factor === 'raisedRestingHr') return 'a raised resting heart rate';
-  return SCALES[factor].label.toLowerCase();
-}
 
 function describeFactors(
   names: readonly string[],
@@ -46,16 +56,20 @@ export function describeReadinessFactors({
   raising,
   lowering,
 }: {
-  raising: ReadinessFactor[];
+  raising: ScaleName[];
   lowering: ReadinessFactor[];
 }): string {
   const sentences = [
     describeFactors(
-      raising.map((factor) => RAISING_NAMES[factor] ?? getFactorName(factor)),
+      raising.map((factor) => RAISING_NAMES[factor]),
       'lifts it',
       'lift it',
     ),
-    describeFactors(lowering.map(getFactorName), 'holds it back', 'hold it back'),
+    describeFactors(
+      lowering.map((factor) => LOWERING_NAMES[factor]),
+      'holds it back',
+      'hold it back',
+    ),
   ];
   return sentences.join(' ').trim() || 'Your score updates as you answer.';
 }

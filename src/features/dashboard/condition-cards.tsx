@@ -21,7 +21,9 @@ const ReadinessCard = observer(function ReadinessCard(): ReactNode {
   const checkIn = checkIns.findLatest(clock.today);
   const readiness = checkIn ? getReadiness(checkIn) : null;
   const isCurrent = checkIn?.date === clock.today;
-  const dateText = checkIn ? formatRelativeDate(checkIn.date, clock.today, 'dayMonth') : 'No score';
+  const dateText = checkIn
+    ? formatRelativeDate(checkIn.date, clock.today, 'dayMonth')
+    : 'No score yet';
   const word = checkIn?.isIll ? 'Unwell' : describeReadiness(readiness ?? 0).word;
   const headline = isCurrent ? word : 'Check in';
   return (
@@ -39,9 +41,12 @@ const ReadinessCard = observer(function ReadinessCard(): ReactNode {
           <Text variant="bodyStrong" color={isCurrent ? 'textPrimary' : 'accent'}>
             {headline}
           </Text>
-          <Text variant="caption">{dateText}</Text>
+          <Text variant="caption">{isCurrent ? dateText : 'for today'}</Text>
         </Column>
       </Row>
+      {checkIn && !isCurrent && (
+        <Text variant="caption">Last: {dateText.replace(/^Yes/, 'yes')}</Text>
+      )}
     </PressableCard>
   );
 });
@@ -65,7 +70,7 @@ const FreshnessCard = observer(function FreshnessCard(): ReactNode {
   }
 
   const caption = point.date === today ? 'This morning' : formatDate(point.date, 'dayMonth');
-  const shownCaption = isFreshnessReliable || !event.isActive ? caption : 'Sessions to log';
+  const shownCaption = isFreshnessReliable || !event.isActive ? caption : 'Likely too high';
   const valueText = isFreshnessReliable
     ? describeFreshness(point.freshness)
     : formatSigned(point.freshness);

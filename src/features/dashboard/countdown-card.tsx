@@ -56,12 +56,9 @@ export const CountdownCard = observer(function CountdownCard(): ReactNode {
       </Text>
       <Row isSpread isWrapping align="flex-end">
         <Countdown eventDate={event.eventDate} today={today} />
-        {raceFreshness !== null && (
+        {!isDone && raceFreshness !== null && (
           <Column style={{ paddingBottom: 4, flexShrink: 1 }}>
-            <FreshnessFigure
-              label={isDone ? 'Race morning' : 'Race-day estimate'}
-              value={raceFreshness}
-            />
+            <FreshnessFigure label="Race-day estimate" value={raceFreshness} />
           </Column>
         )}
       </Row>

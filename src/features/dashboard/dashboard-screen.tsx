@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { EventTabHeader } from '../../components/navigation';
 import { useEventModel } from '../../stores/store-context';
 import { ScrollScreen } from '../../ui/screen';
+import { useIsCompact } from '../../ui/theme/use-is-compact';
 import { AdviceCard } from '../advice';
 import { NextEventNotice } from '../events';
 import { RaceReviewCard } from '../race-review';
@@ -14,7 +15,8 @@ import { TodayCard } from './today-card';
 import { WeekCard } from './week-card';
 
 export const DashboardScreen = observer(function DashboardScreen(): ReactNode {
-  const { event, isDone } = useEventModel();
+  const { event, isDone, phase } = useEventModel();
+  const isCompact = useIsCompact();
   return (
     <ScrollScreen
       hasBottomBar
@@ -30,11 +32,14 @@ export const DashboardScreen = observer(function DashboardScreen(): ReactNode {
       ) : (
         <>
           <AdviceCard slot="warning" />
+          {phase === 'race' && <AdviceCard slot="reassurance" />}
           <EventNotice />
-          <ConditionCards />
+          {!isCompact && <ConditionCards />}
           <TodayCard />
+          {/* Stacked, these cards would push today's session off the first screen. */}
+          {isCompact && <ConditionCards />}
           <WeekCard />
-          <AdviceCard slot="reassurance" />
+          {phase !== 'race' && <AdviceCard slot="reassurance" />}
         </>
       )}
     </ScrollScreen>

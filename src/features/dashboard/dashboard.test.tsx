@@ -42,7 +42,7 @@ test('tells the athlete what today’s workout is', async () => {
   await openDashboard('one-event');
 
   expect(
-    screen.getByText(/min warm-up, \d × 3 min hard with 2 min jog, \d+ min cool-down/),
+    screen.getByText(/min warm-up\s\d × 3 min hard with 2 min jog\s\d+ min cool-down/),
   ).toBeOnTheScreen();
 });
 

@@ -36,11 +36,11 @@ export const RaceDayCard = observer(function RaceDayCard({
         </Text>
         <SportIcons sports={event.sports} />
       </Row>
-      <Column>
+      <Column gap="sm">
         <Text variant="hero" color="accent" role="heading">
           Race day
         </Text>
-        <Text variant="figure">{event.name}</Text>
+
         <Text color="textSecondary">The work is done. Go and enjoy it.</Text>
       </Column>
       <VolumeBars days={model.dailyVolumes} height={104} isInteractive />

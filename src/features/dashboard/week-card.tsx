@@ -1,6 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { getWeekRange } from '../../domain/dates/week';
+import type { LoadTotals } from '../../domain/load/load-totals';
 import {
   formatDuration,
   formatInteger,
@@ -15,24 +16,22 @@ import { useSetSheet } from '../../ui/sheet-host';
 import { Text } from '../../ui/text';
 import { UnloggedSheet } from '../plan';
 
+/** A week in progress leads with compliance so far, since the whole week's figure is still low. */
+function describeCompliance({ compliancePct, complianceSoFarPct }: LoadTotals): string {
+  return complianceSoFarPct === null
+    ? `${formatPercent(compliancePct)} compliance`
+    : `${formatPercent(complianceSoFarPct)} so far · ${formatPercent(compliancePct)} of week`;
+}
+
 export const WeekCard = observer(function WeekCard(): ReactNode {
   const model = useEventModel();
   const setSheet = useSetSheet();
   const { weekStart } = useStores().settings.current;
   const totals = model.computeTotals(getWeekRange(model.today, weekStart));
   const unloggedCount = model.event.isActive ? model.loggingStatus.unloggedSessions.length : 0;
-  if (totals.plannedLoad === 0 && totals.completedLoad === 0 && unloggedCount === 0) return null;
-  const soFarText =
-    totals.complianceSoFarPct === null
-      ? ''
-      : ` · ${formatPercent(totals.complianceSoFarPct)} so far`;
+  if (totals.plannedLoad === 0 && unloggedCount === 0) return null;
   return (
-    <Card
-      title="This week"
-      accessory={
-        <Text variant="caption">{`${formatPercent(totals.compliancePct)} compliance${soFarText}`}</Text>
-      }
-    >
+    <Card title="This week" accessory={<Text variant="caption">{describeCompliance(totals)}</Text>}>
       <ProgressStat
         label="Time"
         completed={totals.completedMinutes}

@@ -23,7 +23,7 @@ const STATUS_LABELS: Record<PlanPhase, string> = {
   build: 'Active · Building',
   taper: 'Active · Tapering',
   race: 'Active · Today',
-  after: 'Active · Done',
+  after: 'Active · Race done',
 };
 
 export const ActiveEventCard = observer(function ActiveEventCard({
@@ -64,7 +64,7 @@ export const ActiveEventCard = observer(function ActiveEventCard({
       <Button
         label={hasCheckedIn ? 'Edit today’s check-in' : 'Check in for today'}
         icon={hasCheckedIn ? 'check' : 'checkIn'}
-        variant={hasCheckedIn ? 'subtle' : 'strong'}
+        variant={hasCheckedIn ? 'raised' : 'strong'}
         onPress={() => router.navigate('/check-in')}
       />
     </InverseCard>

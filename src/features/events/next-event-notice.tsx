@@ -48,7 +48,7 @@ export const NextEventNotice = observer(function NextEventNotice(): ReactNode {
       message={`${formatCountdown(nextEvent.eventDate, clock.today)}. Make it your active event to follow its plan and get daily advice.`}
     >
       <Button
-        label="Make it active"
+        label="Make active"
         variant="subtle"
         onPress={() => runWrite(() => activateEvent(nextEvent.id))}
       />

@@ -23,7 +23,7 @@ export function NoEvents(): ReactNode {
           <FlagBars
             bars={ILLUSTRATION_BARS}
             height={104}
-            summary="Training days that shrink toward a race flag"
+            summary="Training days that shrink towards a race flag"
           />
         }
         title="No events yet"

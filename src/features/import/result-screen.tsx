@@ -20,7 +20,7 @@ interface ResultScreenProps {
 function describeResult({ importedCount, enrichedCount }: ImportResult): string {
   if (importedCount + enrichedCount === 0) return 'All of it was already in your log.';
   return [
-    importedCount > 0 && 'Your plan, fitness and forecast now include this training.',
+    importedCount > 0 && 'Your plan, fitness and race-day estimate now include this training.',
     enrichedCount > 0 &&
       `The recorded details were added to ${formatQuantity(enrichedCount, 'session')} that you’d already logged.`,
   ]

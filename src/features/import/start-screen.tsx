@@ -23,7 +23,7 @@ function IntroCard(): ReactNode {
       <Column gap="xs">
         <Text variant="title">Don’t type it twice</Text>
         <Text color="textSecondary">
-          What you’ve recorded ticks off your plan and sharpens your forecast.
+          Your recorded sessions tick off your plan and sharpen your race-day estimate.
         </Text>
       </Column>
       <Row>
@@ -50,8 +50,8 @@ export function StartScreen({ refusedFiles, onChooseFiles }: StartScreenProps): 
       <RecentImportsCard />
       <FileHelpCard />
       <Text variant="caption" align="center">
-        FIT, TCX, GPX or CSV, also zipped. Up to 10 MB a FIT file, 30 MB any other, and 50,000
-        activities at once.
+        FIT, TCX, GPX or CSV, zipped or not. Up to 30 MB a file (10 MB for FIT) and 50,000
+        activities at a time.
       </Text>
     </FormScreen>
   );

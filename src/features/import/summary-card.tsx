@@ -9,6 +9,7 @@ import { Column, Divider, Row } from '../../ui/layout';
 import { Stat } from '../../ui/stat';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme/metrics';
+import { useIsCompact } from '../../ui/theme/use-is-compact';
 
 interface SummaryCardProps {
   summary: ImportSummary;
@@ -21,6 +22,7 @@ export const SummaryCard = observer(function SummaryCard({
   outcome,
 }: SummaryCardProps): ReactNode {
   const { today } = useStores().clock;
+  const isCompact = useIsCompact();
   const { importedCount, plannedCount, duplicateCount, dateRange } = summary;
   const countText = formatInteger(importedCount);
   const caption = `${pluralizeNoun(importedCount, 'activity', 'activities')} ${outcome}`;
@@ -46,8 +48,8 @@ export const SummaryCard = observer(function SummaryCard({
         )}
       </Column>
       <Divider />
-      <Row isSpread isWrapping align="flex-start" style={{ columnGap: SPACING.lg }}>
-        <Stat label="Planned" value={formatInteger(plannedCount)} />
+      <Row isSpread={!isCompact} isWrapping align="flex-start" style={{ columnGap: SPACING.lg }}>
+        <Stat label="On plan" value={formatInteger(plannedCount)} />
         <Stat label="History" value={formatInteger(importedCount - plannedCount)} />
         <Stat label="Duplicates" value={formatInteger(duplicateCount)} />
       </Row>

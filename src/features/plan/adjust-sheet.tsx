@@ -142,7 +142,7 @@ export function AdjustSheet({ week }: { week: DateRange }): ReactNode {
       {event.sports.length > 1 && (
         <Chips
           label="Sport"
-          ground="background"
+          fill="surface"
           options={[null, ...event.sports].map((value) => ({
             value,
             label: value ? KIND_LABELS[value] : 'All sports',

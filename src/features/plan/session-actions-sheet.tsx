@@ -47,7 +47,7 @@ function DayChoice({ session, isCompleted, onSelect }: DayChoiceProps): ReactNod
   return (
     <Chips
       label="Day"
-      ground="background"
+      fill="surface"
       columnCount={3}
       options={dates.map((date) => ({ value: date, label: formatRelativeDate(date, today) }))}
       selection={session.date}

@@ -34,7 +34,11 @@ export function UnloggedSheet(): ReactNode {
       title="Log past sessions"
       footer={
         <SheetSubmit
-          label={`Log ${doneCount} done, ${skippedIds.length} skipped`}
+          label={
+            skippedIds.length === 0
+              ? `Log ${formatQuantity(doneCount, 'session')}`
+              : `Log ${doneCount} done, ${skippedIds.length} skipped`
+          }
           successMessage={`${formatQuantity(unloggedSessions.length, 'session')} logged`}
           write={() => sessions.logSessions(model.event.id, statuses)}
         />

@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import type { DateRange } from '../../domain/dates/local-date';
 import { formatDateRange } from '../../domain/text/format-date';
-import { formatDuration, formatInteger, formatPercent } from '../../domain/text/format-quantity';
+
 import { useEventModel } from '../../stores/store-context';
 import { IconButton } from '../../ui/button';
 import { Card } from '../../ui/card';
@@ -10,8 +10,10 @@ import { Column, Divider, Row } from '../../ui/layout';
 import { Stat } from '../../ui/stat';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme/metrics';
+import { useIsCompact } from '../../ui/theme/use-is-compact';
 import { useChangeAnnouncement } from '../../ui/use-change-announcement';
 import { describeWeek } from './describe-week';
+import { listWeekStats } from './week-stats';
 
 interface WeekSummaryProps {
   week: DateRange;
@@ -27,7 +29,7 @@ export const WeekSummary = observer(function WeekSummary({
   onPageChange,
 }: WeekSummaryProps): ReactNode {
   const model = useEventModel();
-  const totals = model.computeTotals(week);
+  const isCompact = useIsCompact();
   useChangeAnnouncement(formatDateRange(week));
   const year = week.endDate.slice(0, 4);
   return (
@@ -60,26 +62,10 @@ export const WeekSummary = observer(function WeekSummary({
           />
         </Row>
         <Divider />
-        <Row isSpread isWrapping align="flex-start" gap="md">
-          <Stat
-            label="Time"
-            value={formatDuration(totals.completedMinutes)}
-            caption={`of ${formatDuration(totals.plannedMinutes)}`}
-          />
-          <Stat
-            label="Load"
-            value={formatInteger(totals.completedLoad)}
-            caption={`of ${formatInteger(totals.plannedLoad)}`}
-          />
-          <Stat
-            label="Compliance"
-            value={formatPercent(totals.compliancePct)}
-            caption={
-              totals.complianceSoFarPct === null
-                ? undefined
-                : `${formatPercent(totals.complianceSoFarPct)} so far`
-            }
-          />
+        <Row isSpread={!isCompact} isWrapping align="flex-start" gap={isCompact ? 'lg' : 'md'}>
+          {listWeekStats(model.computeTotals(week), week.startDate > model.today).map((stat) => (
+            <Stat key={stat.label} {...stat} />
+          ))}
         </Row>
       </Card>
     </Column>

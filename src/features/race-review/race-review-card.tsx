@@ -44,7 +44,7 @@ export const RaceReviewCard = observer(function RaceReviewCard(): ReactNode {
           <>
             <ListRow
               label="Log the race"
-              detail="So that it counts toward your fitness"
+              detail="So that it counts towards your fitness"
               icon="add"
               onPress={() => router.navigate({ pathname: '/session', params: { date: eventDate } })}
             />

@@ -66,7 +66,7 @@ function ReviewForm({ event }: { event: RaceEvent }): ReactNode {
             />
           </Field>
           <Text variant="caption">
-            Rate a race best ever, and future suggestions aim for the freshness you had that
+            Choose “Best ever”, and suggested tapers will aim for the freshness you had that
             morning.
           </Text>
         </Card>

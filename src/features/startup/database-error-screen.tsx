@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { useWrite } from '../../components/use-write';
 import { useDependencies } from '../../dependencies';
-import type { StartupFailure, StartupStore } from '../../stores/startup-store';
+import type { DatabaseFailure, StartupStore } from '../../stores/startup-store';
 import { Button } from '../../ui/button';
 import { ErrorScreen } from './error-screen';
 
-const EXPLANATIONS: Record<StartupFailure, { title: string; message: string }> = {
+const EXPLANATIONS: Record<DatabaseFailure, { title: string; message: string }> = {
   migration: {
     title: 'Couldn’t update your data',
-    message: 'The update was rolled back, so your training is exactly as it was. Please try again.',
+    message: 'Nothing was changed, so your training is exactly as it was. Please try again.',
   },
   newer: {
     title: 'Please update the app',
@@ -38,7 +38,7 @@ const EXPLANATIONS: Record<StartupFailure, { title: string; message: string }> =
 
 interface DatabaseErrorScreenProps {
   startup: StartupStore;
-  failure: StartupFailure;
+  failure: DatabaseFailure;
   detail: string;
 }
 

@@ -12,29 +12,35 @@ import { alignByDate, describeTrainingData, listDateLabels } from './trend-dates
 const EXPLANATION =
   'Fitness, the thick line, is your last 6 weeks of training. Fatigue, the thin one, is your last week. A good taper sheds fatigue and keeps nearly all the fitness.';
 
+const RESTART_NOTE = 'The step is where a plan began, starting from the usual week you entered.';
+
 export const FitnessTrend = memo(function FitnessTrend({
   dates,
   trends,
 }: TrainingTrendProps): ReactNode {
-  const { fitnessPoints, today, log } = trends;
+  const { fitnessPoints, restartDates, today, log } = trends;
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const points = alignByDate(dates, fitnessPoints);
   const shownIndex = selectedIndex ?? dates.length - 1;
+  const shownDate = dates[shownIndex] ?? today;
   const shownPoint = points[shownIndex];
+  const hasRestart = dates.slice(1).some((date) => restartDates.includes(date));
   const fitnessText = shownPoint ? formatInteger(shownPoint.fitness) : '—';
   const fatigueText = shownPoint ? formatInteger(shownPoint.fatigue) : '—';
 
   return (
     <TrendCard
       {...describeTrainingData(dates, log)}
-      explanation={EXPLANATION}
+      explanation={hasRestart ? `${EXPLANATION} ${RESTART_NOTE}` : EXPLANATION}
       figures={
         <>
           <Row gap="xl">
             <Stat label="Fitness" labelColor="info" value={fitnessText} />
             <Stat label="Fatigue" labelColor="bike" value={fatigueText} />
           </Row>
-          <Text variant="caption">{formatRelativeDate(dates[shownIndex] ?? today, today)}</Text>
+          <Text variant="caption">
+            {shownDate === today ? 'Today so far' : formatRelativeDate(shownDate, today)}
+          </Text>
         </>
       }
     >

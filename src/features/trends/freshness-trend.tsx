@@ -7,13 +7,12 @@ import {
 import { addDays } from '../../domain/dates/local-date';
 import { formatDate } from '../../domain/text/format-date';
 import { LineChart } from '../../ui/charts/line-chart';
-
 import type { TrainingTrendProps } from './training-trends';
 import { MIN_DATA_POINTS, TrendCard } from './trend-card';
 import { alignByDate, describeTrainingData, listDateLabels } from './trend-dates';
 
 const EXPLANATION =
-  'Fitness minus fatigue, each morning. Between +5 and +25 you’re fresh enough to race.';
+  'Last night’s fitness minus fatigue. Between +5 and +25 you’re fresh enough to race.';
 const FORECAST_NOTE = 'The dashed line is an estimate, if you follow the plan.';
 const UNLOGGED_NOTE = 'Most of last week is unlogged and counts as rest, so this reads too high.';
 const BASELINE_NOTE =
@@ -35,6 +34,9 @@ export const FreshnessTrend = memo(function FreshnessTrend({
   const currentValue = values[lastIndex] ?? 0;
   const raceValue = forecastPoints.length > 1 ? forecastPoints.at(-1)?.freshness : undefined;
   const trainingData = describeTrainingData(dates, log);
+  const xLabels = listDateLabels(dates, today);
+  if (raceValue !== undefined)
+    xLabels.push({ index: points.length - 1, text: formatDate(event.eventDate, 'dayMonth') });
   const notes = [
     EXPLANATION,
     raceValue !== undefined && trainingData.dataPointCount >= MIN_DATA_POINTS && FORECAST_NOTE,
@@ -76,7 +78,7 @@ export const FreshnessTrend = memo(function FreshnessTrend({
           },
           { values: values.slice(0, dates.length), color: 'textPrimary' },
         ]}
-        xLabels={listDateLabels(dates, today)}
+        xLabels={xLabels}
         restingIndex={lastIndex}
         flag={raceValue === undefined ? undefined : { index: points.length - 1, value: raceValue }}
         selectedIndex={selectedIndex}

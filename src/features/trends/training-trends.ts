@@ -1,6 +1,7 @@
 import { addDays, type DateRange, type LocalDate } from '../../domain/dates/local-date';
 import { getWeekRange } from '../../domain/dates/week';
 import type { FitnessPoint } from '../../domain/fitness/compute-fitness-series';
+import { listRestartDates } from '../../domain/fitness/fitness-history';
 import type { TrainingLog } from '../../domain/fitness/training-log';
 import type { LoadTotals } from '../../domain/load/load-totals';
 import type { RaceEvent } from '../../domain/model/event';
@@ -17,6 +18,7 @@ interface TrainingTrends {
   log: TrainingLog;
   fitnessPoints: readonly FitnessPoint[];
   forecastPoints: readonly FitnessPoint[];
+  restartDates: readonly LocalDate[];
   isFreshnessReliable: boolean;
   isFitnessMostlyEstimated: boolean;
   /** Oldest first. */
@@ -39,6 +41,7 @@ export function readTrainingTrends(
     log: fitness.log,
     fitnessPoints: model.fitnessPoints,
     forecastPoints: model.forecastPoints,
+    restartDates: listRestartDates(fitness.history, endDate),
     isFreshnessReliable: model.isFreshnessReliable,
     isFitnessMostlyEstimated: model.isFitnessMostlyEstimated,
     weeks: listSteps({ min: 1 - TREND_WEEKS, max: 0 })

@@ -29,7 +29,11 @@ export const WeeklyLoadTrend = memo(function WeeklyLoadTrend({
           <Stat
             label="Weekly load"
             value={formatInteger(shownWeek.completedLoad)}
-            caption={`of ${formatInteger(shownWeek.plannedLoad)} planned · ${formatPercent(shownWeek.compliancePct)}`}
+            caption={
+              shownWeek.plannedLoad === 0
+                ? 'Nothing planned'
+                : `of ${formatInteger(shownWeek.plannedLoad)} planned · ${formatPercent(shownWeek.compliancePct)}`
+            }
           />
           <Text variant="caption">{formatDateRange(shownWeek.range)}</Text>
         </>

@@ -33,7 +33,7 @@ export function assertDeclaredSize(name: string, byteCount: number): void {
 
 export function assertDecompressedSize(byteCount: number, maxByteCount = MAX_FILE_BYTES): void {
   if (byteCount > maxByteCount) {
-    throwLimitError('Unpacked, this file is larger than the limit of 30 MB.');
+    throwLimitError('Unzipped, this file is larger than the limit of 30 MB.');
   }
 }
 

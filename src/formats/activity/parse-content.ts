@@ -23,7 +23,7 @@ export async function parseContent(
   const head = new TextDecoder().decode(bytes.subarray(0, HEAD_BYTE_COUNT)).trimStart();
   if (head.split('\0').length - 1 > MAX_TEXT_NUL_COUNT) {
     throw new ActivityFileError(
-      'This is not a FIT file or UTF-8 text. Save a spreadsheet as CSV UTF-8 first.',
+      'This is not a FIT, TCX, GPX or CSV file. If it’s a spreadsheet, save it as CSV UTF-8 first.',
     );
   }
   if (!head.startsWith('<')) return parseCsv(bytes, options);

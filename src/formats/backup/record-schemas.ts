@@ -7,6 +7,7 @@ import {
   LIMITS,
   MAX_NAME_LENGTH,
   MAX_NOTE_LENGTH,
+  SUPPORTED_CENTURY_PATTERN,
   type NumberRange,
 } from '../../domain/model/limits';
 import { NOTE_TAGS } from '../../domain/model/recovery-note';
@@ -16,9 +17,6 @@ import { ACTIVITY_KINDS, SESSION_KINDS, SPORTS } from '../../domain/model/sport'
 function createIntegerSchema({ min, max }: NumberRange): z.ZodNumber {
   return z.int().min(min).max(max);
 }
-
-/** The fitness series has a point for every day since the first date, so the years need a bound. */
-const CENTURY_PATTERN = /^(19|20|21)/;
 
 const ADVICE_RULES: { [Rule in AdviceRule]: Rule } = {
   illness: 'illness',
@@ -34,7 +32,7 @@ const ADVICE_RULES: { [Rule in AdviceRule]: Rule } = {
 
 export const instantSchema = z.iso.datetime();
 const id = z.string().min(1);
-const date = z.iso.date().regex(CENTURY_PATTERN);
+const date = z.iso.date().regex(SUPPORTED_CENTURY_PATTERN);
 const shortText = z.string().max(MAX_NAME_LENGTH);
 const longText = z.string().max(MAX_NOTE_LENGTH);
 const weekday = z.literal(WEEKDAYS);

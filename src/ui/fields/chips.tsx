@@ -22,8 +22,8 @@ interface ChipsProps<Value> {
   /** An array allows several selected values. */
   selection: NoInfer<Value> | readonly NoInfer<Value>[] | null;
   onPress: (value: Value) => void;
-  /** The surface that the chips sit on. */
-  ground?: 'card' | 'background';
+  /** The fill of an unselected chip: `control` on a card, `surface` on the background. */
+  fill?: 'control' | 'surface';
   /** Lays the chips out as equal tiles. Words fall back to wrapping pills when space is short. */
   columnCount?: number;
 }
@@ -35,6 +35,8 @@ const PILL_STYLE: ViewStyle = {
   paddingHorizontal: SPACING.lg,
   borderRadius: MIN_TARGET_SIZE / 2,
 };
+
+const COMPACT_PILL_STYLE: ViewStyle = { ...PILL_STYLE, flexGrow: 1, paddingHorizontal: SPACING.sm };
 
 function getTileStyle(columnCount: number): ViewStyle {
   // The basis is too wide for one more tile to fit, and growing takes up the remainder.
@@ -54,16 +56,17 @@ export function Chips<Value>({
   options,
   selection,
   onPress,
-  ground = 'card',
+  fill = 'control',
   columnCount,
 }: ChipsProps<Value>): ReactNode {
   const { colors } = usePalette();
   const isCompact = useIsCompact();
   const hasWords = options.some((option) => option.label.length > 1);
   const isTiled = columnCount !== undefined && !(isCompact && hasWords);
-  const shapeStyle = isTiled ? getTileStyle(columnCount) : PILL_STYLE;
+  const pillStyle = isCompact ? COMPACT_PILL_STYLE : PILL_STYLE;
+  const shapeStyle = isTiled ? getTileStyle(columnCount) : pillStyle;
   const isMultiple = Array.isArray(selection);
-  const restingColor = ground === 'card' ? colors.control : colors.surface;
+
   return (
     <Row
       role={isMultiple ? 'group' : 'radiogroup'}
@@ -88,7 +91,7 @@ export function Chips<Value>({
             style={{
               ...shapeStyle,
               alignItems: 'center',
-              backgroundColor: isSelected ? colors.textPrimary : restingColor,
+              backgroundColor: isSelected ? colors.textPrimary : colors[fill],
             }}
           >
             {option.icon && <Icon name={option.icon} color={color} size={isTiled ? 22 : 18} />}

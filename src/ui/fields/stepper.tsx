@@ -4,9 +4,10 @@ import { StyleSheet } from 'react-native-unistyles';
 import { IconButton } from '../button';
 import { Column, Row } from '../layout';
 import { Text } from '../text';
-import { MIN_TARGET_SIZE } from '../theme/metrics';
+import { MIN_TARGET_SIZE, RADIUS } from '../theme/metrics';
 import { usePalette } from '../theme/palette-context';
 import { MAX_FONT_SCALE } from '../theme/typography';
+import { useIsCompact } from '../theme/use-is-compact';
 import { FieldError } from './field-error';
 
 export interface StepperProps extends Pick<
@@ -38,12 +39,13 @@ export function Stepper({
   ...inputProps
 }: StepperProps): ReactNode {
   const { colors } = usePalette();
+  const isStacked = useIsCompact() && !isProminent;
   const buttonVariant = isProminent ? 'surface' : 'subtle';
   return (
     <Column gap="xs">
       <Row isWrapping gap="xs">
         {!isProminent && (
-          <Row style={{ flexGrow: 1, flexShrink: 1 }}>
+          <Row style={{ flexGrow: 1, flexShrink: 1, flexBasis: isStacked ? '100%' : 'auto' }}>
             {leading}
             <Column style={{ flexShrink: 1 }}>
               <Text variant="bodyStrong">{label}</Text>
@@ -51,7 +53,11 @@ export function Stepper({
             </Column>
           </Row>
         )}
-        <Row style={{ gap: 0, marginLeft: 'auto', marginRight: isProminent ? 'auto' : 0 }}>
+        <Row
+          isSpread
+          isFlexible={isStacked}
+          style={{ gap: 0, marginLeft: 'auto', marginRight: isProminent ? 'auto' : 0 }}
+        >
           <IconButton
             icon="remove"
             variant={buttonVariant}
@@ -97,6 +103,7 @@ const styles = StyleSheet.create(({ colors, typography }) => ({
     width: 98,
     minHeight: MIN_TARGET_SIZE,
     padding: 0,
+    borderRadius: RADIUS.control,
     textAlign: 'center',
     color: colors.textPrimary,
   },

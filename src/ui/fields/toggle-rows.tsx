@@ -17,7 +17,7 @@ const THUMB_SIZE = 24;
 const THUMB_TRAVEL = 20;
 
 function SwitchIndicator({ isOn }: { isOn: boolean }): ReactNode {
-  const { colors } = usePalette();
+  const { colors, isDark } = usePalette();
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [
       { translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: MOTION_DURATION_MS }) },
@@ -38,7 +38,7 @@ function SwitchIndicator({ isOn }: { isOn: boolean }): ReactNode {
             width: THUMB_SIZE,
             height: THUMB_SIZE,
             borderRadius: RADIUS.pill,
-            backgroundColor: colors.surface,
+            backgroundColor: isDark ? colors.textPrimary : colors.surface,
           },
           thumbStyle,
         ]}

@@ -31,7 +31,7 @@ describe.each([
   ['dark', DARK_PALETTE],
 ])('%s theme', (_, { colors, tones }) => {
   const textPairs = [
-    ...['background', 'surface', 'control'].flatMap((fill) =>
+    ...['background', 'sheet', 'surface', 'control'].flatMap((fill) =>
       TEXT_COLORS.map((text) => [text, fill]),
     ),
     ['onAccent', 'accent'],

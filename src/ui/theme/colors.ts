@@ -2,6 +2,8 @@ export const LIGHT_COLORS = {
   background: '#F4F3EF',
   surface: '#FFFFFF',
   surfaceInverse: '#12161C',
+  /** Fill of a sheet. In the dark it is lighter than `background`, so that its edge shows. */
+  sheet: '#F4F3EF',
   /** Fill of a control that sits on `surface`. */
   control: '#F4F3EF',
   /** Fills of a segmented control and of its selected segment. */
@@ -32,6 +34,7 @@ export const DARK_COLORS: Colors = {
   background: '#0B0E12',
   surface: '#161B22',
   surfaceInverse: '#1C232D',
+  sheet: '#10141A',
   control: '#232A34',
   track: '#232A34',
   thumb: '#3A4351',

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { FormDateField, FormTextField } from '../../../components/form/form-fields';
@@ -25,16 +25,27 @@ function describeRaceType(raceType: RaceType): string {
 
 export function BasicsCard({ today }: { today: LocalDate }): ReactNode {
   const { control, getValues, updateValues } = useEventForm();
-  const [raceType, eventDate] = useWatch({ control, name: ['raceType', 'eventDate'] });
+  const [raceType, eventDate, baselines] = useWatch({
+    control,
+    name: ['raceType', 'eventDate', 'baselines'],
+  });
+  const [isTypeChosen, setIsTypeChosen] = useState(false);
+  // A new form holds Custom with no sport, which would read as an answer.
+  const shownType = isTypeChosen || baselines.length > 0 ? raceType : null;
   const setSheet = useSetSheet();
+
+  function chooseRaceType(type: RaceType): void {
+    setIsTypeChosen(true);
+    updateValues(applyRaceType(getValues(), type));
+  }
 
   function openSheet(): void {
     Keyboard.dismiss();
     const actions = RACE_TYPES.map((type) => ({
       label: RACE_PRESETS[type].label,
       detail: describeRaceType(type),
-      isSelected: type === raceType,
-      onPress: () => updateValues(applyRaceType(getValues(), type)),
+      isSelected: type === shownType,
+      onPress: () => chooseRaceType(type),
     }));
     setSheet(<MenuSheet title="Race type" actions={actions} />);
   }
@@ -44,7 +55,7 @@ export function BasicsCard({ today }: { today: LocalDate }): ReactNode {
       <FormTextField
         name="name"
         label="Name"
-        placeholder="What are you training for?"
+        placeholder="Your race’s name"
         autoCapitalize="words"
       />
       <FormDateField
@@ -58,8 +69,8 @@ export function BasicsCard({ today }: { today: LocalDate }): ReactNode {
         label="Race type"
         hint="Fills in a typical taper"
         icon="expand"
-        placeholder="Custom"
-        value={RACE_PRESETS[raceType].label}
+        placeholder="Choose your race"
+        value={shownType && RACE_PRESETS[shownType].label}
         onPress={openSheet}
       />
     </Card>

@@ -3,8 +3,8 @@ import { useWatch } from 'react-hook-form';
 import { listWeekdays, type Weekday } from '../../../domain/dates/week';
 import type { BaselineFormValues } from '../../../domain/input/event-form';
 import type { TaperShape } from '../../../domain/model/event';
+import type { Sport } from '../../../domain/model/sport';
 import { formatWeekday } from '../../../domain/text/format-date';
-import { KIND_LABELS } from '../../../domain/text/session-labels';
 import { useStores } from '../../../stores/store-context';
 import { Card } from '../../../ui/card';
 import { Chips, type ChipOption } from '../../../ui/fields/chips';
@@ -20,9 +20,16 @@ import { usePlanFields, type PlanSectionProps } from './use-plan-fields';
 
 const SHAPE_OPTIONS: { value: TaperShape; label: string; hint: string }[] = [
   { value: 'linear', label: 'Linear', hint: 'A little less each day' },
-  { value: 'exponential', label: 'Fast exponential', hint: 'Most of the cut comes early' },
+  { value: 'exponential', label: 'Exponential', hint: 'Fast: most of the cut comes early' },
   { value: 'step', label: 'Step', hint: 'The whole cut from day one' },
 ];
+
+const SPORT_VERBS: Record<Sport, string> = {
+  swim: 'swim',
+  bike: 'ride',
+  run: 'run',
+  strength: 'lift',
+};
 
 interface WeekdayFieldProps {
   label: string;
@@ -40,15 +47,13 @@ function WeekdayField({ label, hint, selection, onPress }: WeekdayFieldProps): R
   }));
   return (
     <Field label={label} hint={hint}>
-      <Column style={{ marginHorizontal: -SPACING.sm }}>
-        <Chips
-          columnCount={7}
-          label={label}
-          options={options}
-          selection={selection}
-          onPress={onPress}
-        />
-      </Column>
+      <Chips
+        columnCount={7}
+        label={label}
+        options={options}
+        selection={selection}
+        onPress={onPress}
+      />
     </Field>
   );
 }
@@ -77,7 +82,7 @@ function SportDays({
       <Divider />
       {sport !== 'strength' && (
         <WeekdayField
-          label={`${KIND_LABELS[sport]} long day`}
+          label={`Long ${SPORT_VERBS[sport]} day`}
           hint={longWeekday === null ? 'The weekend, unless you choose' : undefined}
           selection={longWeekday}
           onPress={(weekday) =>
@@ -86,7 +91,7 @@ function SportDays({
         />
       )}
       <WeekdayField
-        label={`Days you can’t ${sport === 'strength' ? 'lift' : sport}`}
+        label={`Days you can’t ${SPORT_VERBS[sport]}`}
         selection={blockedWeekdays}
         onPress={toggleBlockedWeekday}
       />
@@ -101,7 +106,8 @@ function ShapeFields(): ReactNode {
     name: ['taperShape', 'recoveryWeekday', 'baselines'],
   });
   return (
-    <Column gap="lg" style={{ paddingVertical: SPACING.md }}>
+    // The negative margin makes room for seven weekday targets in one row.
+    <Column gap="lg" style={{ paddingVertical: SPACING.md, marginHorizontal: -SPACING.sm }}>
       <Field
         label="Taper shape"
         hint={SHAPE_OPTIONS.find(({ value }) => value === taperShape)?.hint}

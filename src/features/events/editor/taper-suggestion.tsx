@@ -24,12 +24,12 @@ function explainSuggestion(
   const taper = `${taperDays} days at ${reductionPct}% less`;
   const estimate = `${formatSigned(freshness)} points`;
   if (getFreshnessBand(freshness) !== 'fresh') {
-    return `No usual taper for this race lands in the fresh band. The nearest is ${taper}, at an estimated ${estimate}.`;
+    return `No usual taper for this race gets you into the fresh band. The nearest is ${taper}, at about ${estimate}.`;
   }
   const goal = target
-    ? `the ${formatSigned(target.points)} of your best race, ${target.eventName},`
-    : formatSigned(DEFAULT_TARGET_FRESHNESS);
-  return `${taper} gives an estimated ${estimate} on race morning: of the usual tapers for this race, the nearest to ${goal} that keeps the most fitness.`;
+    ? `the ${formatSigned(target.points)} of your best race, ${target.eventName}`
+    : `the ideal ${formatSigned(DEFAULT_TARGET_FRESHNESS)}`;
+  return `${taper} should get you to the start fresh, at about ${estimate}. It keeps the most fitness of the tapers nearest ${goal}.`;
 }
 
 /** The taper card's heading, with its suggestion and the reason for it. */

@@ -94,7 +94,7 @@ export const ReviewScreen = observer(function ReviewScreen({
             {listOptions.length > 1 && (
               <Chips
                 label="Show"
-                ground="background"
+                fill="surface"
                 options={listOptions}
                 selection={listName}
                 onPress={setChosenListName}

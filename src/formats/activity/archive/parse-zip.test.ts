@@ -50,7 +50,7 @@ test('reports the ambiguities of its entries', async () => {
 
 test.each([
   ['a workbook', buildTextFile('<Types/>', '[Content_Types].xml'), 'Save a spreadsheet as CSV'],
-  ['a nested zip', buildZipFile([buildFitFile()]), 'Unpack it first'],
+  ['a nested zip', buildZipFile([buildFitFile()]), 'Unzip it first'],
 ])('rejects %s', async (_, entry, expectedMessage) => {
   await expect(parseEntries(entry)).rejects.toThrow(expectedMessage);
 });

@@ -46,7 +46,7 @@ export async function parseZip(
       : entryBytes;
     remainingByteCount -= bytes.length;
     assertDecompressedSize(MAX_FILE_BYTES - remainingByteCount);
-    if (isZip(bytes)) throw new ActivityFileError('This zip is inside another. Unpack it first.');
+    if (isZip(bytes)) throw new ActivityFileError('This zip is inside another. Unzip it first.');
     return parseContent(bytes, {
       ...options,
       onProgress: (fraction) => options.onProgress?.((index + fraction) / entries.length),

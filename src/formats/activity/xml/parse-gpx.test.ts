@@ -44,7 +44,7 @@ test.each([
   ['a track without times', buildTrack('<trkpt lat="1" lon="1"/>')],
   ['placeholder times', buildGpxFile([{ startedAt: '2010-01-01T00:00:00Z' }]).bytes],
 ])('rejects %s', (_, bytes) => {
-  expect(() => parseGpx(bytes, {})).toThrow('no timed track points');
+  expect(() => parseGpx(bytes, {})).toThrow('a route, not a recorded activity');
 });
 
 test.each([

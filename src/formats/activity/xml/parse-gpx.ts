@@ -74,9 +74,7 @@ export function parseGpx(bytes: Uint8Array, options: ParseOptions): ParsedActivi
   const tracks = findChildren(parseXml(bytes, 'gpx', 'GPX'), 'trk');
   const outcomes = tracks.map((track) => readTrack(track, options));
   if (outcomes.every((outcome) => outcome === null)) {
-    throw new ActivityFileError(
-      'This GPX file has no timed track points, so it is a route and not an activity.',
-    );
+    throw new ActivityFileError('This is a route, not a recorded activity: it has no times.');
   }
   return collectOutcomes(
     outcomes.map((outcome) => outcome ?? { skipReason: 'The track has no recorded times.' }),

@@ -1,0 +1,25 @@
+import { listWeekStats } from './week-stats';
+
+const TOTALS = {
+  plannedMinutes: 120,
+  plannedLoad: 600,
+  completedMinutes: 60,
+  completedLoad: 300,
+  compliancePct: 50,
+  complianceSoFarPct: null,
+};
+
+test('a past week shows compliance against the whole week', () => {
+  expect(listWeekStats(TOTALS, false).at(-1)).toEqual({ label: 'Compliance', value: '50%' });
+});
+
+test('a week in progress leads with compliance so far', () => {
+  expect(listWeekStats({ ...TOTALS, complianceSoFarPct: 100 }, false).at(-1)).toMatchObject({
+    value: '100% so far',
+    caption: '50% of week',
+  });
+});
+
+test('a future week shows its planned figures and no compliance', () => {
+  expect(listWeekStats(TOTALS, true).map(({ value }) => value)).toEqual(['2h', '600', '—']);
+});
