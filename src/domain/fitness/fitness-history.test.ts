@@ -1,7 +1,7 @@
 import { buildEvent, buildSession, TODAY } from '../../../test/support/builders';
 import { addDays, listDates } from '../dates/local-date';
 import { computeFitnessSeries } from './compute-fitness-series';
-import { computeFitnessRange, isMostlyEstimated } from './fitness-history';
+import { computeFitnessRange, isMostlyEstimated, listRestartDates } from './fitness-history';
 import { getFreshnessBand, getLoadPerPoint } from './freshness';
 import { buildTrainingLog } from './training-log';
 
@@ -106,4 +106,13 @@ test.each([
   expect(
     isMostlyEstimated({ log: buildTrainingLog([]), events: [EVENT] }, addDays(TODAY, dayCount)),
   ).toBe(expected);
+});
+
+test('lists a plan start as a restart only when it follows an incomplete log', () => {
+  const listRestarts = (sessions) =>
+    listRestartDates({ log: buildTrainingLog(sessions), events: [EVENT] }, TODAY);
+
+  expect(listRestarts(buildDailySessions(2, 30))).toEqual([TODAY]);
+  expect(listRestarts(buildDailySessions(42, 120))).toEqual([]);
+  expect(listRestarts([])).toEqual([]);
 });

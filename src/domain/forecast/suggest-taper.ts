@@ -11,7 +11,7 @@ import {
   type PreviewContext,
 } from './preview-plan';
 
-export const DEFAULT_TARGET_FRESHNESS = 15;
+const DEFAULT_TARGET_FRESHNESS = 15;
 const REDUCTION_STEP = 5;
 
 export interface SuggestedTaper {

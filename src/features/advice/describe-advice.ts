@@ -49,6 +49,8 @@ function describeRaceMorning(advice: Advice): AdviceText | null {
         ...text,
         message: `You’re at ${formatSigned(advice.freshness)} points, which is only an estimate. ${RACE_MORNING_TIP}`,
       };
+    case 'onTrack':
+      return { ...text, color: 'success', title: 'You’re ready', message: RACE_MORNING_TIP };
     default:
       return null;
   }
@@ -57,7 +59,7 @@ function describeRaceMorning(advice: Advice): AdviceText | null {
 function describeExpectation(event: RaceEvent, today: LocalDate): string {
   const phase = getPlanPhase(event, today);
   const daysToGo = countDaysBetween(today, event.eventDate);
-  if (phase === 'race') return RACE_MORNING_TIP;
+
   if (phase === 'before') return 'Keep your usual routine until the plan starts.';
   if (phase !== 'taper') return 'Some tiredness is normal now. The taper will clear it.';
   if (daysToGo === 1)

@@ -44,9 +44,7 @@ const ReadinessCard = observer(function ReadinessCard(): ReactNode {
           <Text variant="caption">{isCurrent ? dateText : 'for today'}</Text>
         </Column>
       </Row>
-      {checkIn && !isCurrent && (
-        <Text variant="caption">Last: {dateText.replace(/^Yes/, 'yes')}</Text>
-      )}
+      {checkIn && !isCurrent && <Text variant="caption">Last: {dateText}</Text>}
     </PressableCard>
   );
 });
@@ -89,7 +87,9 @@ const FreshnessCard = observer(function FreshnessCard(): ReactNode {
         values={fitnessPoints.slice(-SPARKLINE_DAYS).map(({ freshness }) => freshness)}
         summary="Freshness over the last 6 weeks"
       />
-      <Text variant="caption">{shownCaption}</Text>
+      <Text variant="caption" style={{ marginTop: 'auto' }}>
+        {shownCaption}
+      </Text>
     </PressableCard>
   );
 });

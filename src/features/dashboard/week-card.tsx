@@ -16,11 +16,12 @@ import { useSetSheet } from '../../ui/sheet-host';
 import { Text } from '../../ui/text';
 import { UnloggedSheet } from '../plan';
 
-/** A week in progress leads with compliance so far, since the whole week's figure is still low. */
-function describeCompliance({ compliancePct, complianceSoFarPct }: LoadTotals): string {
+/** A week in progress shows compliance so far, since the whole week's figure is still low. */
+function describeCompliance({ compliancePct, complianceSoFarPct, hasStarted }: LoadTotals): string {
+  if (!hasStarted) return 'Nothing due yet';
   return complianceSoFarPct === null
     ? `${formatPercent(compliancePct)} compliance`
-    : `${formatPercent(complianceSoFarPct)} so far · ${formatPercent(compliancePct)} of week`;
+    : `${formatPercent(complianceSoFarPct)} compliance so far`;
 }
 
 export const WeekCard = observer(function WeekCard(): ReactNode {

@@ -50,7 +50,7 @@ export function StartScreen({ refusedFiles, onChooseFiles }: StartScreenProps): 
       <RecentImportsCard />
       <FileHelpCard />
       <Text variant="caption" align="center">
-        FIT, TCX, GPX or CSV, zipped or not. Up to 30 MB a file (10 MB for FIT) and 50,000
+        FIT, TCX, GPX or CSV, zipped or not. Up to 30&nbsp;MB a file (10&nbsp;MB for FIT) and 50,000
         activities at a time.
       </Text>
     </FormScreen>

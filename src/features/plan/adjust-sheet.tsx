@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { NumberStepper } from '../../components/form/number-stepper';
 import { SheetSubmit } from '../../components/sheet-submit';
-import type { DateRange } from '../../domain/dates/local-date';
+import { isInRange, type DateRange } from '../../domain/dates/local-date';
 import { previewAdjustment } from '../../domain/forecast/preview-adjustment';
 import { NUMBER_FIELDS, readField } from '../../domain/input/number-fields';
 import { sumPlannedLoad, sumPlannedMinutes } from '../../domain/load/session-load';
@@ -32,11 +32,6 @@ import { ChangeStat } from '../../ui/stat';
 import { Text } from '../../ui/text';
 
 const PERCENT_FIELD = NUMBER_FIELDS.adjustmentPct;
-const SCOPE_OPTIONS: { value: AdjustmentScope; label: string }[] = [
-  { value: 'week', label: 'This week' },
-  { value: 'restOfTaper', label: 'Rest of the taper' },
-  { value: 'taperOnly', label: 'Taper days only' },
-];
 
 interface PercentControlProps {
   text: string;
@@ -110,7 +105,12 @@ export function AdjustSheet({ week }: { week: DateRange }): ReactNode {
   const adjustedFreshness = model
     .computeForecast(previewAdjustment(pendingSessions, adjustment))
     .at(-1)?.freshness;
-  const hasTaperBegun = today >= getTaperRange(event).startDate;
+  const scopeOptions: { value: AdjustmentScope; label: string }[] = [
+    { value: 'week', label: isInRange(today, week) ? 'This week' : formatDateRange(week) },
+    { value: 'restOfTaper', label: 'Rest of the taper' },
+  ];
+  if (today < getTaperRange(event).startDate)
+    scopeOptions.push({ value: 'taperOnly', label: 'Taper days only' });
 
   return (
     <Sheet
@@ -127,7 +127,7 @@ export function AdjustSheet({ week }: { week: DateRange }): ReactNode {
     >
       <SegmentedControl
         label="Days to adjust"
-        options={hasTaperBegun ? SCOPE_OPTIONS.slice(0, 2) : SCOPE_OPTIONS}
+        options={scopeOptions}
         value={scope}
         onChange={setScope}
       />

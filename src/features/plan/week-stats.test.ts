@@ -7,19 +7,24 @@ const TOTALS = {
   completedLoad: 300,
   compliancePct: 50,
   complianceSoFarPct: null,
+  hasStarted: true,
 };
 
 test('a past week shows compliance against the whole week', () => {
-  expect(listWeekStats(TOTALS, false).at(-1)).toEqual({ label: 'Compliance', value: '50%' });
+  expect(listWeekStats(TOTALS).at(-1)).toEqual({ label: 'Compliance', value: '50%' });
 });
 
 test('a week in progress leads with compliance so far', () => {
-  expect(listWeekStats({ ...TOTALS, complianceSoFarPct: 100 }, false).at(-1)).toMatchObject({
+  expect(listWeekStats({ ...TOTALS, complianceSoFarPct: 100 }).at(-1)).toMatchObject({
     value: '100% so far',
     caption: '50% of week',
   });
 });
 
-test('a future week shows its planned figures and no compliance', () => {
-  expect(listWeekStats(TOTALS, true).map(({ value }) => value)).toEqual(['2h', '600', '—']);
+test('a week that has not started shows its planned figures and no compliance', () => {
+  expect(listWeekStats({ ...TOTALS, hasStarted: false }).map(({ value }) => value)).toEqual([
+    '2h',
+    '600',
+    '—',
+  ]);
 });

@@ -2,11 +2,11 @@ import type { LoadTotals } from '../../domain/load/load-totals';
 import { formatDuration, formatInteger, formatPercent } from '../../domain/text/format-quantity';
 import type { StatProps } from '../../ui/stat';
 
-/** A future week leads with its planned figures, and any other with its completed ones. */
-export function listWeekStats(totals: LoadTotals, isFuture: boolean): StatProps[] {
+/** A week leads with its planned figures until it starts, and then with its completed ones. */
+export function listWeekStats(totals: LoadTotals): StatProps[] {
   const plannedTime = formatDuration(totals.plannedMinutes);
   const plannedLoad = formatInteger(totals.plannedLoad);
-  if (isFuture) {
+  if (!totals.hasStarted) {
     return [
       { label: 'Time', value: plannedTime, caption: 'planned' },
       { label: 'Load', value: plannedLoad, caption: 'planned' },
@@ -20,12 +20,12 @@ export function listWeekStats(totals: LoadTotals, isFuture: boolean): StatProps[
     {
       label: 'Time',
       value: formatDuration(totals.completedMinutes),
-      caption: hasPlan ? `of ${plannedTime}` : 'no plan',
+      caption: hasPlan ? `of ${plannedTime}` : 'unplanned',
     },
     {
       label: 'Load',
       value: formatInteger(totals.completedLoad),
-      caption: hasPlan ? `of ${plannedLoad}` : undefined,
+      caption: hasPlan ? `of ${plannedLoad}` : 'unplanned',
     },
     totals.complianceSoFarPct === null
       ? { label: 'Compliance', value: complianceText }

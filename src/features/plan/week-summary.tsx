@@ -63,7 +63,7 @@ export const WeekSummary = observer(function WeekSummary({
         </Row>
         <Divider />
         <Row isSpread={!isCompact} isWrapping align="flex-start" gap={isCompact ? 'lg' : 'md'}>
-          {listWeekStats(model.computeTotals(week), week.startDate > model.today).map((stat) => (
+          {listWeekStats(model.computeTotals(week)).map((stat) => (
             <Stat key={stat.label} {...stat} />
           ))}
         </Row>

@@ -41,7 +41,7 @@ test('shows the reduction that race week achieved', async () => {
   );
 
   expect(
-    screen.getByLabelText(`Reduction ${Math.round(100 - (100 * minutes) / 570)}% 50% planned`),
+    screen.getByLabelText(`Race-week cut ${Math.round(100 - (100 * minutes) / 570)}% 50% planned`),
   ).toBeOnTheScreen();
 });
 

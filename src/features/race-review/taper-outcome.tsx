@@ -21,7 +21,7 @@ export const TaperOutcome = observer(function TaperOutcome({
   const { taperOutcome, raceFreshness, event } = model;
   const stats = [
     {
-      label: 'Reduction',
+      label: 'Race-week cut',
       value: formatPercent(taperOutcome.reductionAchievedPct),
       caption: `${formatPercent(taperOutcome.reductionPlannedPct)} planned`,
     },

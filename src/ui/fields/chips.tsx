@@ -36,7 +36,7 @@ const PILL_STYLE: ViewStyle = {
   borderRadius: MIN_TARGET_SIZE / 2,
 };
 
-const COMPACT_PILL_STYLE: ViewStyle = { ...PILL_STYLE, flexGrow: 1, paddingHorizontal: SPACING.sm };
+const COMPACT_PILL_STYLE: ViewStyle = { ...PILL_STYLE, paddingHorizontal: SPACING.md };
 
 function getTileStyle(columnCount: number): ViewStyle {
   // The basis is too wide for one more tile to fit, and growing takes up the remainder.

@@ -104,6 +104,7 @@ const styles = StyleSheet.create(({ colors, typography }) => ({
     minHeight: MIN_TARGET_SIZE,
     padding: 0,
     borderRadius: RADIUS.control,
+    outlineOffset: -3,
     textAlign: 'center',
     color: colors.textPrimary,
   },

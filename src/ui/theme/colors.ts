@@ -34,7 +34,7 @@ export const DARK_COLORS: Colors = {
   background: '#0B0E12',
   surface: '#161B22',
   surfaceInverse: '#1C232D',
-  sheet: '#10141A',
+  sheet: '#1C232D',
   control: '#232A34',
   track: '#232A34',
   thumb: '#3A4351',

@@ -47,13 +47,16 @@ function WeekdayField({ label, hint, selection, onPress }: WeekdayFieldProps): R
   }));
   return (
     <Field label={label} hint={hint}>
-      <Chips
-        columnCount={7}
-        label={label}
-        options={options}
-        selection={selection}
-        onPress={onPress}
-      />
+      {/* The negative margin makes room for seven 48-point targets in one row. */}
+      <Column style={{ marginHorizontal: -SPACING.sm }}>
+        <Chips
+          columnCount={7}
+          label={label}
+          options={options}
+          selection={selection}
+          onPress={onPress}
+        />
+      </Column>
     </Field>
   );
 }
@@ -106,8 +109,7 @@ function ShapeFields(): ReactNode {
     name: ['taperShape', 'recoveryWeekday', 'baselines'],
   });
   return (
-    // The negative margin makes room for seven weekday targets in one row.
-    <Column gap="lg" style={{ paddingVertical: SPACING.md, marginHorizontal: -SPACING.sm }}>
+    <Column gap="lg" style={{ paddingVertical: SPACING.md }}>
       <Field
         label="Taper shape"
         hint={SHAPE_OPTIONS.find(({ value }) => value === taperShape)?.hint}

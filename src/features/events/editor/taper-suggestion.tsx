@@ -1,10 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { getFreshnessBand } from '../../../domain/fitness/freshness';
-import {
-  DEFAULT_TARGET_FRESHNESS,
-  suggestTaper,
-  type SuggestedTaper,
-} from '../../../domain/forecast/suggest-taper';
+import { suggestTaper, type SuggestedTaper } from '../../../domain/forecast/suggest-taper';
 import { NUMBER_FIELDS } from '../../../domain/input/number-fields';
 import type { TargetFreshness } from '../../../domain/review/race-review';
 import { formatSigned } from '../../../domain/text/format-quantity';
@@ -26,10 +22,10 @@ function explainSuggestion(
   if (getFreshnessBand(freshness) !== 'fresh') {
     return `No usual taper for this race gets you into the fresh band. The nearest is ${taper}, at about ${estimate}.`;
   }
-  const goal = target
-    ? `the ${formatSigned(target.points)} of your best race, ${target.eventName}`
-    : `the ideal ${formatSigned(DEFAULT_TARGET_FRESHNESS)}`;
-  return `${taper} should get you to the start fresh, at about ${estimate}. It keeps the most fitness of the tapers nearest ${goal}.`;
+  const reason = `${taper} should get you to the start fresh, at about ${estimate}, while keeping the most fitness.`;
+  return target
+    ? `${reason} It aims for the ${formatSigned(target.points)} of your best race, ${target.eventName}.`
+    : reason;
 }
 
 /** The taper card's heading, with its suggestion and the reason for it. */
