@@ -105,7 +105,7 @@ test('check 4, complete a session: 70 minutes at RPE 6 add 420 and update compli
   await renderApp({ connection });
   await openActiveEvent();
   await openTab('Plan');
-  expect(screen.getByLabelText(/^Load 0 of/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Compliance —')).toBeOnTheScreen();
 
   await pressButton(/^Run, 1h 00/);
   await selectOption('Completed');

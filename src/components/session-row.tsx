@@ -22,6 +22,8 @@ interface SessionRowProps {
   distanceUnit: DistanceUnit;
   /** The workout's steps, or empty. */
   outline: string;
+  /** Shows the mark as it will be once the completion is toggled. */
+  isToggling?: boolean;
   onPress: () => void;
   onLongPress?: () => void;
   /** Omit it for a session whose completion cannot be toggled. */
@@ -70,6 +72,7 @@ export function SessionRow({
   state,
   distanceUnit,
   outline,
+  isToggling = false,
   onPress,
   onLongPress,
   onToggle,
@@ -78,6 +81,7 @@ export function SessionRow({
   const detail = state === 'recovery' ? session.description : describeEffort(session, distanceUnit);
   const tag = getStateTag(session, state);
   const isCompleted = session.status === 'completed';
+  const isChecked = isToggling ? !isCompleted : isCompleted;
   return (
     <Row style={styles.row}>
       <Touchable
@@ -115,12 +119,12 @@ export function SessionRow({
         <Touchable
           role="checkbox"
           label={`${title} done`}
-          aria-checked={isCompleted}
+          aria-checked={isChecked}
           onPress={onToggle}
           style={styles.checkbox}
         >
           {/* The key keeps a recycled row from playing the animation of a tap. */}
-          <CheckMark key={session.id} isChecked={isCompleted} />
+          <CheckMark key={session.id} isChecked={isChecked} />
         </Touchable>
       ) : (
         <Column style={{ paddingHorizontal: 10 }}>{isCompleted && <CheckMark isChecked />}</Column>

@@ -6,7 +6,11 @@ import {
   type LocalDate,
 } from '../domain/dates/local-date';
 import type { CheckIn, CheckInDraft } from '../domain/model/check-in';
-import { deleteCheckIn, saveCheckIn } from '../domain/readiness/check-in-changes';
+import {
+  deleteCheckIn,
+  getRescoringRange,
+  saveCheckIn,
+} from '../domain/readiness/check-in-changes';
 import type { Undo } from '../domain/model/undo';
 import type { DataStore } from './data-store';
 
@@ -40,16 +44,17 @@ export class CheckInStore {
   }
 
   saveCheckIn(draft: CheckInDraft): Promise<Undo> {
-    const table = this.data.tables.checkIns;
     return this.data.writeChanges((context) => ({
-      checkIns: saveCheckIn(draft, table.all, context),
+      checkIns: saveCheckIn(draft, this.listInRange(getRescoringRange(draft.date)), context),
     }));
   }
 
   deleteCheckIn(checkInId: string): Promise<Undo> {
-    const table = this.data.tables.checkIns;
-    return this.data.writeChanges(() => ({
-      checkIns: deleteCheckIn(table.getById(checkInId), table.all),
-    }));
+    return this.data.writeChanges(() => {
+      const checkIn = this.data.tables.checkIns.getById(checkInId);
+      return {
+        checkIns: deleteCheckIn(checkIn, this.listInRange(getRescoringRange(checkIn.date))),
+      };
+    });
   }
 }

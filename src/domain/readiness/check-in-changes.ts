@@ -1,11 +1,19 @@
-import { addDays, type LocalDate } from '../dates/local-date';
+import { addDays, type DateRange, type LocalDate } from '../dates/local-date';
 import type { TableChanges, WriteContext } from '../model/change-set';
 import type { CheckIn, CheckInDraft } from '../model/check-in';
 import { computeReadiness, RESTING_HR_WINDOW_DAYS } from './compute-readiness';
 
+/** Spans every check-in that saving or deleting the one on `date` reads or changes. */
+export function getRescoringRange(date: LocalDate): DateRange {
+  return {
+    startDate: addDays(date, -RESTING_HR_WINDOW_DAYS),
+    endDate: addDays(date, RESTING_HR_WINDOW_DAYS),
+  };
+}
+
 /** Returns the check-ins of the 7 days after `date` whose score differs under `checkIns`. */
 function rescoreFollowingDays(date: LocalDate, checkIns: readonly CheckIn[]): CheckIn[] {
-  const endDate = addDays(date, RESTING_HR_WINDOW_DAYS);
+  const { endDate } = getRescoringRange(date);
   return checkIns
     .filter((checkIn) => checkIn.date > date && checkIn.date <= endDate)
     .flatMap((checkIn) => {

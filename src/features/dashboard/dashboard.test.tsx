@@ -29,7 +29,27 @@ test('completes a session in one tap, with a haptic', async () => {
   expect(dependencies.triggerHaptic).toHaveBeenCalledWith('success');
 });
 
-test('undoes that completion', async () => {
+test('ticks a session while its write is still in progress', async () => {
+  const { connection } = await openDashboard('one-event');
+  jest.spyOn(connection, 'getAllAsync').mockReturnValue(new Promise(() => undefined));
+
+  await toggleCheckbox('Run intervals done');
+
+  expect(screen.getByRole('checkbox', { name: 'Run intervals done' })).toBeChecked();
+});
+
+test('removes the tick when the write fails', async () => {
+  const { connection } = await openDashboard('one-event');
+  connection.onStatement = (sql) => {
+    if (sql === 'commit') throw new Error('database or disk is full');
+  };
+
+  await toggleCheckbox('Run intervals done');
+
+  expect(screen.getByRole('checkbox', { name: 'Run intervals done' })).not.toBeChecked();
+});
+
+test('undoes a completion', async () => {
   const { readStatuses } = await openDashboard('one-event');
   await toggleCheckbox('Run intervals done');
 

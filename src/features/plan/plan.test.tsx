@@ -153,7 +153,7 @@ describe('adjusting', () => {
 
     await pressButton('Apply');
 
-    expect(screen.getByLabelText(`Time 0 min of ${previewedTime}`)).toBeOnTheScreen();
+    expect(screen.getByLabelText(`Time ${previewedTime} planned`)).toBeOnTheScreen();
   });
 
   test('changes only the chosen sport', async () => {

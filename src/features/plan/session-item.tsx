@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { observer } from 'mobx-react-lite';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { SessionRow } from '../../components/session-row';
 import { showUndoToast, useWrite } from '../../components/use-write';
 import { useDependencies } from '../../dependencies';
@@ -26,6 +26,8 @@ export const SessionItem = observer(function SessionItem({
   const { triggerHaptic } = useDependencies();
   const { runWrite } = useWrite();
   const setSheet = useSetSheet();
+  // The record whose write is in progress. Its mark changes at once, and reverts if the write fails.
+  const [toggledSession, setToggledSession] = useState<Session | null>(null);
   const isEditable = session.kind !== 'recovery' && !sessions.isReadOnly(session, clock.today);
   const title = getSessionTitle(session);
 
@@ -33,7 +35,7 @@ export const SessionItem = observer(function SessionItem({
     router.navigate({ pathname: '/session', params: { sessionId: session.id } });
   }
 
-  async function toggleCompletion(): Promise<void> {
+  async function writeCompletion(): Promise<void> {
     if (session.status === 'completed') {
       showUndoToast(`${title} marked as not done`, await sessions.setStatus(session.id, 'planned'));
       return;
@@ -44,6 +46,11 @@ export const SessionItem = observer(function SessionItem({
       session.date > clock.today ? `${title} done, and moved to today` : `${title} done`,
       undo,
     );
+  }
+
+  function toggleCompletion(): Promise<void> {
+    setToggledSession(session);
+    return writeCompletion().finally(() => setToggledSession(null));
   }
 
   function openActions(): void {
@@ -65,6 +72,7 @@ export const SessionItem = observer(function SessionItem({
       state={getSessionState(session, clock.today, events.activeEventId)}
       distanceUnit={settings.current.distanceUnit}
       outline={summarizeOutline(steps)}
+      isToggling={toggledSession === session}
       onPress={openEditor}
       onLongPress={isEditable ? openActions : undefined}
       onToggle={isEditable ? handleToggle : undefined}
