@@ -38,7 +38,7 @@ export async function reopenOn(page: Page, today: string) {
 
 export async function logPastSessions(page: Page) {
   await pressButton(page, /^\d+ sessions? to log$/);
-  await pressButton(page, /^Log \d+ done/);
+  await pressButton(page, /^Log \d+ sessions?$/);
   await expect(getText(page, /sessions? logged/)).toBeVisible();
 }
 

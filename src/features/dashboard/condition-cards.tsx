@@ -21,14 +21,15 @@ const ReadinessCard = observer(function ReadinessCard(): ReactNode {
   const checkIn = checkIns.findLatest(clock.today);
   const readiness = checkIn ? getReadiness(checkIn) : null;
   const isCurrent = checkIn?.date === clock.today;
-  const dateText = checkIn
-    ? formatRelativeDate(checkIn.date, clock.today, 'dayMonth')
-    : 'No score yet';
+  const lastDateText =
+    checkIn && !isCurrent
+      ? `Last: ${formatRelativeDate(checkIn.date, clock.today, 'dayMonth')}`
+      : null;
   const word = checkIn?.isIll ? 'Unwell' : describeReadiness(readiness ?? 0).word;
-  const headline = isCurrent ? word : 'Check in';
+  const [headline, caption] = isCurrent ? [word, 'Today'] : ['Check in', 'for today'];
   return (
     <PressableCard
-      label={['Readiness', readiness, headline, dateText]
+      label={['Readiness', readiness, headline, caption, lastDateText]
         .filter((part) => part !== null)
         .join(', ')}
       onPress={() => router.navigate('/check-in')}
@@ -41,10 +42,10 @@ const ReadinessCard = observer(function ReadinessCard(): ReactNode {
           <Text variant="bodyStrong" color={isCurrent ? 'textPrimary' : 'accent'}>
             {headline}
           </Text>
-          <Text variant="caption">{isCurrent ? dateText : 'for today'}</Text>
+          <Text variant="caption">{caption}</Text>
         </Column>
       </Row>
-      {checkIn && !isCurrent && <Text variant="caption">Last: {dateText}</Text>}
+      {lastDateText !== null && <Text variant="caption">{lastDateText}</Text>}
     </PressableCard>
   );
 });

@@ -90,7 +90,7 @@ test('shows the date of a readiness that is not today’s', async () => {
   await openDashboard('build');
 
   expect(
-    screen.getByRole('button', { name: /^Readiness, \d+, Check in, Yesterday/ }),
+    screen.getByRole('button', { name: /^Readiness, \d+, Check in, for today, Last: Yesterday/ }),
   ).toBeOnTheScreen();
 });
 

@@ -117,7 +117,9 @@ describe('creating', () => {
     const [length, reduction] = ['Taper length', 'Reduction'].map(
       (label) => screen.getByLabelText(label).props.value,
     );
-    expect(screen.getByText(new RegExp(`^${length} at ${reduction} less gives`))).toBeOnTheScreen();
+    expect(
+      screen.getByText(new RegExp(`^${length} at ${reduction} less should get you`)),
+    ).toBeOnTheScreen();
   });
 
   test('says when no suggestion reaches the fresh band', async () => {

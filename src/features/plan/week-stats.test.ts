@@ -23,7 +23,7 @@ test('a week in progress leads with compliance so far', () => {
 
 test('a week that has not started shows its planned figures and no compliance', () => {
   expect(listWeekStats({ ...TOTALS, hasStarted: false }).map(({ value }) => value)).toEqual([
-    '2h',
+    '2h 00',
     '600',
     '—',
   ]);
