@@ -27,9 +27,7 @@ test('a first marathon, from an empty app to the review', async ({ page }) => {
   await fillEvent(page, { name: 'River Marathon', date: '2027-04-18', raceType: 'Marathon' });
   await fillField(page, 'Run per week', '4h');
   await pressButton(page, 'Suggest for me');
-  await expect(
-    getText(page, /less should get you to the start fresh, at about \+\d+ points/),
-  ).toBeVisible();
+  await expect(getText(page, /less gives an estimated \+\d+ points/)).toBeVisible();
   await confirmAndCreate(page);
   await toggleCheckbox(page, 'Run intervals done');
   await expect(getText(page, 'All done')).toBeVisible();

@@ -237,7 +237,15 @@ describe('deleting', () => {
     ]);
   });
 
-  test('retains the event’s notes', async () => {
+  test('converts the event’s notes field to a recovery note', async () => {
+    const { stores, eventId } = await openWithEvent({ notes: 'Start at 7:30' });
+
+    await stores.events.deleteEvent(eventId, false);
+
+    expect(stores.notes.listEntries(null)).toMatchObject([{ text: 'Start at 7:30', date: TODAY }]);
+  });
+
+  test('retains the event’s recovery notes', async () => {
     const { stores, eventId } = await openWithEvent();
     await stores.notes.addNote(eventId, { date: TODAY, tag: null, text: 'Calf tight' });
 

@@ -40,14 +40,14 @@ export function ProgressStat({
 }: ProgressStatProps): ReactNode {
   const { colors } = usePalette();
   const value = formatValue(completed);
-  const total = formatValue(planned);
-  const fraction = completed / Math.max(completed, planned, 1);
+  const caption = planned === 0 ? 'unplanned' : `of ${formatValue(planned)}`;
+  const fraction = planned === 0 ? 0 : Math.min(1, completed / planned);
   return (
-    <Column gap="xs" accessible role="group" aria-label={`${label} ${value} of ${total}`}>
+    <Column gap="xs" accessible role="group" aria-label={`${label} ${value} ${caption}`}>
       <Row isSpread isWrapping>
         <Text>{label}</Text>
         <Text variant="bodyStrong">
-          {value} <Text variant="caption">of {total}</Text>
+          {value} <Text variant="caption">{caption}</Text>
         </Text>
       </Row>
       <View style={{ height: 6, borderRadius: RADIUS.pill, backgroundColor: colors.border }}>

@@ -36,22 +36,22 @@ async function openCopy() {
   return { connection, stores, ids, readState };
 }
 
-/** Every attempt at `write` creates the same ids, so that the results can be compared. */
+/** Every attempt at `runWrite` creates the same ids, so that the results can be compared. */
 async function openWrite(prepareWrite: PrepareWrite) {
   const copy = await openCopy();
   await copy.stores.data.loadHistory();
   const runPreparedWrite = await prepareWrite(copy.stores);
   const idCount = copy.ids.count;
-  function write() {
+  function runWrite() {
     copy.ids.count = idCount;
     return runPreparedWrite();
   }
-  return { ...copy, write, initialState: await copy.readState() };
+  return { ...copy, runWrite, initialState: await copy.readState() };
 }
 
 async function readStateWithoutFault(prepareWrite: PrepareWrite) {
-  const { write, readState, initialState } = await openWrite(prepareWrite);
-  await write();
+  const { runWrite, readState, initialState } = await openWrite(prepareWrite);
+  await runWrite();
   const state = await readState();
   if (state === initialState) throw new Error('the write under test changes nothing');
   return state;
@@ -65,10 +65,10 @@ describe.each(Object.entries(WRITES))('%s', (_, prepareWrite) => {
   });
 
   test.each(FAULT_MODES)('is all or nothing when any statement fails and %s', async (mode) => {
-    const { connection, write, readState, initialState } = await openWrite(prepareWrite);
+    const { connection, runWrite, readState, initialState } = await openWrite(prepareWrite);
 
     for (let statementIndex = 0; ; statementIndex += 1) {
-      const error = await runWithFault(connection, { statementIndex, mode }, write);
+      const error = await runWithFault(connection, { statementIndex, mode }, runWrite);
       if (error === null) break;
       expect(String(error)).toContain(FAULT_MESSAGE);
       expect(await readState()).toBe(initialState);
@@ -80,13 +80,13 @@ describe.each(Object.entries(WRITES))('%s', (_, prepareWrite) => {
 
 describe.each(Object.entries(GROWING_WRITES))('%s', (_, prepareWrite) => {
   test('is all or nothing wherever the disk becomes full', async () => {
-    const { connection, write, readState, initialState } = await openWrite(prepareWrite);
+    const { connection, runWrite, readState, initialState } = await openWrite(prepareWrite);
     const [{ page_count: initialPageCount }] = connection.queryRows('pragma page_count');
     const errors: string[] = [];
 
     for (let sparePageCount = 0; ; sparePageCount = 2 * sparePageCount + 1) {
       connection.queryRows(`pragma max_page_count = ${Number(initialPageCount) + sparePageCount}`);
-      const error = await write().then(() => null, String);
+      const error = await runWrite().then(() => null, String);
       if (error === null) break;
       expect(error).toContain('database or disk is full');
       expect(await readState()).toBe(initialState);
@@ -110,21 +110,21 @@ describe('after a failed rollback', () => {
   }
 
   test('the next write commits nothing of the failed one', async () => {
-    const { write, readState } = await failEventDeletion();
+    const { runWrite, readState } = await failEventDeletion();
 
-    await write();
+    await runWrite();
 
     expect(await readState()).toBe(await readStateWithoutFault(changeSetting));
   });
 
   test('no statement runs while the rollback still fails', async () => {
-    const { connection, write } = await failEventDeletion();
+    const { connection, runWrite } = await failEventDeletion();
     connection.onStatement = jest.fn(() => {
       throw new Error(FAULT_MESSAGE);
     });
 
-    await expect(write()).rejects.toThrow(FAULT_MESSAGE);
-    await expect(write()).rejects.toThrow(FAULT_MESSAGE);
+    await expect(runWrite()).rejects.toThrow(FAULT_MESSAGE);
+    await expect(runWrite()).rejects.toThrow(FAULT_MESSAGE);
 
     expect(jest.mocked(connection.onStatement).mock.calls.map(([text]) => text)).toEqual([
       'rollback',

@@ -123,6 +123,15 @@ export function activateEvent(
   };
 }
 
+/** Returns `event.notes` as a recovery note, which outlives the event. */
+function convertEventNotes(
+  { notes }: RaceEvent,
+  { today, now, createId }: WriteContext,
+): RecoveryNote[] {
+  if (notes === null) return [];
+  return [{ id: createId(), eventId: null, date: today, tag: null, text: notes, updatedAt: now }];
+}
+
 export function deleteEvent(
   state: EventsState & {
     notes: readonly RecoveryNote[];
@@ -146,7 +155,10 @@ export function deleteEvent(
       replanAroundRace(state, { eventId: event.id, oldDate: event.eventDate }, context),
     ]),
     recoveryNotes: {
-      saved: state.notes.filter(isOwned).map((note) => ({ ...note, eventId: null })),
+      saved: [
+        ...state.notes.filter(isOwned).map((note) => ({ ...note, eventId: null })),
+        ...convertEventNotes(event, context),
+      ],
     },
     adviceResponses: { deletedIds: listIds(state.adviceResponses.filter(isOwned)) },
   };

@@ -11,7 +11,7 @@ import {
   type PreviewContext,
 } from './preview-plan';
 
-const DEFAULT_TARGET_FRESHNESS = 15;
+export const DEFAULT_TARGET_FRESHNESS = 15;
 const REDUCTION_STEP = 5;
 
 export interface SuggestedTaper {

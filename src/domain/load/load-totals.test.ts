@@ -49,8 +49,8 @@ test('measures compliance so far against the sessions already due', () => {
   expect(totals).toMatchObject({ compliancePct: 33, complianceSoFarPct: 100 });
 });
 
-test('has not started while only today’s session and later ones are planned', () => {
-  expect(computeTotals({ date: TODAY }, { date: addDays(TODAY, 1) }).hasStarted).toBe(false);
+test('has nothing due while only today’s session and later ones are planned', () => {
+  expect(computeTotals({ date: TODAY }, { date: addDays(TODAY, 1) }).isAnythingDue).toBe(false);
 });
 
 describe('logging status', () => {

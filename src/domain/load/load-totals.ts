@@ -18,8 +18,8 @@ export interface LoadTotals {
   compliancePct: number | null;
   /** Compliance against the sessions already due. Null unless some, but not all, are due. */
   complianceSoFarPct: number | null;
-  /** False while no session is due or completed, when a compliance of 0 would mislead. */
-  hasStarted: boolean;
+  /** False until a planned session is past or logged. `compliancePct` is not shown before then. */
+  isAnythingDue: boolean;
 }
 
 function computeCompliancePct(completedLoad: number, plannedLoad: number): number | null {
@@ -46,6 +46,6 @@ export function computeLoadTotals(
     completedLoad,
     compliancePct: computeCompliancePct(completedLoad, plannedLoad),
     complianceSoFarPct: dueLoad < plannedLoad ? computeCompliancePct(completedLoad, dueLoad) : null,
-    hasStarted: dueLoad > 0 || completedLoad > 0,
+    isAnythingDue: dueLoad > 0,
   };
 }

@@ -6,6 +6,7 @@ import { KindBadge } from '../../components/sport-icons';
 import type { Advice } from '../../domain/advice/advice';
 import { applySessionChanges } from '../../domain/advice/session-remedies';
 import type { LocalDate } from '../../domain/dates/local-date';
+import { forecastRaceMorning } from '../../domain/forecast/forecast';
 import { isPending, type Session } from '../../domain/model/session';
 import { compareSessions } from '../../domain/sessions/session-state';
 import { formatRelativeDate } from '../../domain/text/format-date';
@@ -35,8 +36,8 @@ export function createAdvicePreview(
 ): AdvicePreview {
   const sessions = [...model.pendingSessions].sort(compareSessions);
   const resultingSessions = applySessionChanges(sessions, changedSessions);
-  const before = model.raceFreshness;
-  const after = model.computeForecast(resultingSessions.filter(isPending)).at(-1)?.freshness;
+  // The basis is in points, like the advice text, whichever scale the athlete has chosen.
+  const basis = model.isFreshnessReliable ? model.forecastBasis : null;
   return {
     date: model.today,
     rule,
@@ -44,7 +45,10 @@ export function createAdvicePreview(
     changes: sessions
       .map((session, index) => ({ before: session, after: resultingSessions[index] ?? session }))
       .filter((change) => change.before !== change.after),
-    freshness: before === null || after === undefined ? null : { before, after },
+    freshness: basis && {
+      before: forecastRaceMorning(basis, sessions).freshness,
+      after: forecastRaceMorning(basis, resultingSessions.filter(isPending)).freshness,
+    },
   };
 }
 

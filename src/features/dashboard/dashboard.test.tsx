@@ -1,4 +1,4 @@
-import { TODAY } from '../../../test/support/builders';
+import { buildCheckInDraft, TODAY } from '../../../test/support/builders';
 import {
   openActiveEvent,
   pressButton,
@@ -6,6 +6,8 @@ import {
   screen,
   toggleCheckbox,
 } from '../../../test/support/render-app';
+import { openTestStores } from '../../../test/support/test-stores';
+import { formatSigned } from '../../domain/text/format-quantity';
 
 async function openDashboard(scenario: string) {
   const app = await renderApp({ scenario });
@@ -29,7 +31,7 @@ test('completes a session in one tap, with a haptic', async () => {
   expect(dependencies.triggerHaptic).toHaveBeenCalledWith('success');
 });
 
-test('ticks a session while its write is still in progress', async () => {
+test('checks a session’s checkbox while its write is in progress', async () => {
   const { connection } = await openDashboard('one-event');
   jest.spyOn(connection, 'getAllAsync').mockReturnValue(new Promise(() => undefined));
 
@@ -38,7 +40,7 @@ test('ticks a session while its write is still in progress', async () => {
   expect(screen.getByRole('checkbox', { name: 'Run intervals done' })).toBeChecked();
 });
 
-test('removes the tick when the write fails', async () => {
+test('unchecks the checkbox when the write fails', async () => {
   const { connection } = await openDashboard('one-event');
   connection.onStatement = (sql) => {
     if (sql === 'commit') throw new Error('database or disk is full');
@@ -113,6 +115,20 @@ describe('advice', () => {
     await pressButton('Skip today’s training');
 
     expect(readStatuses('=')).toEqual(['planned', 'planned']);
+  });
+
+  test('previews its effect in points under the raw scale', async () => {
+    const { stores, connection, createEvent } = await openTestStores();
+    const model = await createEvent();
+    const pointsText = formatSigned(model.raceFreshness);
+    await stores.checkIns.saveCheckIn(buildCheckInDraft({ isIll: true }));
+    await stores.settings.updateSettings({ freshnessScale: 'raw' });
+    await renderApp({ connection });
+    await openActiveEvent();
+
+    await pressButton('Skip today’s training');
+
+    expect(screen.getByText(`${pointsText} →`)).toBeOnTheScreen();
   });
 
   test('applies on a tap and does not return', async () => {

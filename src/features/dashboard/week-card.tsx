@@ -1,13 +1,8 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { getWeekRange } from '../../domain/dates/week';
-import type { LoadTotals } from '../../domain/load/load-totals';
-import {
-  formatDuration,
-  formatInteger,
-  formatPercent,
-  formatQuantity,
-} from '../../domain/text/format-quantity';
+import { describeCompliance } from '../../domain/text/describe-compliance';
+import { formatDuration, formatInteger, formatQuantity } from '../../domain/text/format-quantity';
 import { useEventModel, useStores } from '../../stores/store-context';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
@@ -16,21 +11,13 @@ import { useSetSheet } from '../../ui/sheet-host';
 import { Text } from '../../ui/text';
 import { UnloggedSheet } from '../plan';
 
-/** A week in progress shows compliance so far, since the whole week's figure is still low. */
-function describeCompliance({ compliancePct, complianceSoFarPct, hasStarted }: LoadTotals): string {
-  if (!hasStarted) return 'Nothing due yet';
-  return complianceSoFarPct === null
-    ? `${formatPercent(compliancePct)} compliance`
-    : `${formatPercent(complianceSoFarPct)} compliance so far`;
-}
-
 export const WeekCard = observer(function WeekCard(): ReactNode {
   const model = useEventModel();
   const setSheet = useSetSheet();
   const { weekStart } = useStores().settings.current;
   const totals = model.computeTotals(getWeekRange(model.today, weekStart));
   const unloggedCount = model.event.isActive ? model.loggingStatus.unloggedSessions.length : 0;
-  if (totals.plannedLoad === 0 && unloggedCount === 0) return null;
+  if (totals.plannedLoad === 0 && totals.completedLoad === 0 && unloggedCount === 0) return null;
   return (
     <Card title="This week" accessory={<Text variant="caption">{describeCompliance(totals)}</Text>}>
       <ProgressStat

@@ -12,7 +12,6 @@ import {
   settleApp,
   toggleCheckbox,
 } from '../../../test/support/render-app';
-import { fireEvent } from 'expo-router/testing-library';
 
 async function fillMarathon(dayCount = 60) {
   await pressButton('New event');
@@ -117,9 +116,7 @@ describe('creating', () => {
     const [length, reduction] = ['Taper length', 'Reduction'].map(
       (label) => screen.getByLabelText(label).props.value,
     );
-    expect(
-      screen.getByText(new RegExp(`^${length} at ${reduction} less should get you`)),
-    ).toBeOnTheScreen();
+    expect(screen.getByText(new RegExp(`^${length} at ${reduction} less gives`))).toBeOnTheScreen();
   });
 
   test('says when no suggestion reaches the fresh band', async () => {

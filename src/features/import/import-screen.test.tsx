@@ -1,4 +1,3 @@
-import { fireEvent } from 'expo-router/testing-library';
 import { buildTextFile } from '../../../test/support/activity-fixtures';
 import { TODAY } from '../../../test/support/builders';
 import { buildLogFile, toPickedFile } from '../../../test/support/import-steps';

@@ -2,20 +2,21 @@ import type { LoadTotals } from '../../domain/load/load-totals';
 import { formatDuration, formatInteger, formatPercent } from '../../domain/text/format-quantity';
 import type { StatProps } from '../../ui/stat';
 
-/** A week leads with its planned figures until it starts, and then with its completed ones. */
+/** Returns the planned totals while nothing is due or completed, and the completed totals otherwise. */
 export function listWeekStats(totals: LoadTotals): StatProps[] {
   const plannedTime = formatDuration(totals.plannedMinutes);
   const plannedLoad = formatInteger(totals.plannedLoad);
-  if (!totals.hasStarted) {
+  const complianceText = formatPercent(totals.isAnythingDue ? totals.compliancePct : null);
+  if (!totals.isAnythingDue && totals.completedLoad === 0) {
     return [
       { label: 'Time', value: plannedTime, caption: 'planned' },
       { label: 'Load', value: plannedLoad, caption: 'planned' },
-      { label: 'Compliance', value: formatPercent(null) },
+      { label: 'Compliance', value: complianceText },
     ];
   }
 
   const hasPlan = totals.plannedLoad > 0;
-  const complianceText = formatPercent(totals.compliancePct);
+
   return [
     {
       label: 'Time',

@@ -1,6 +1,7 @@
 import { memo, useState, type ReactNode } from 'react';
+import { describeCompliance } from '../../domain/text/describe-compliance';
 import { formatDate, formatDateRange } from '../../domain/text/format-date';
-import { formatInteger, formatPercent } from '../../domain/text/format-quantity';
+import { formatInteger } from '../../domain/text/format-quantity';
 import { PairedBarChart } from '../../ui/charts/paired-bar-chart';
 import { Stat } from '../../ui/stat';
 import { Text } from '../../ui/text';
@@ -31,8 +32,8 @@ export const WeeklyLoadTrend = memo(function WeeklyLoadTrend({
             value={formatInteger(shownWeek.completedLoad)}
             caption={
               shownWeek.plannedLoad === 0
-                ? 'Nothing planned'
-                : `of ${formatInteger(shownWeek.plannedLoad)} planned · ${formatPercent(shownWeek.compliancePct)}`
+                ? `Nothing planned\n${describeCompliance(shownWeek)}`
+                : `of ${formatInteger(shownWeek.plannedLoad)} planned\n${describeCompliance(shownWeek)}`
             }
           />
           <Text variant="caption">{formatDateRange(shownWeek.range)}</Text>

@@ -20,7 +20,11 @@ export type ReadOutcome = ActivityDraft | { skipReason: string };
 
 const MAX_DURATION_HOURS = LIMITS.actualMinutes.max / 60;
 
-function keepInRange(value: number | null | undefined, min: number, max: number): number | null {
+function getValueIfInRange(
+  value: number | null | undefined,
+  min: number,
+  max: number,
+): number | null {
   return typeof value === 'number' && value >= min && value <= max ? value : null;
 }
 
@@ -48,11 +52,11 @@ export function addOutcome(
       ...outcome.classification,
       ...outcome.start,
       durationSeconds: Math.round(outcome.durationSeconds * 1000) / 1000,
-      distanceMeters: keepInRange(outcome.distanceMeters, 0, LIMITS.distanceMeters.max),
-      rpe: keepInRange(outcome.rpe, 1, 10),
-      averageHeartRate: keepInRange(Math.round(outcome.averageHeartRate ?? 0), 30, 240),
+      distanceMeters: getValueIfInRange(outcome.distanceMeters, 0, LIMITS.distanceMeters.max),
+      rpe: getValueIfInRange(outcome.rpe, 1, 10),
+      averageHeartRate: getValueIfInRange(Math.round(outcome.averageHeartRate ?? 0), 30, 240),
       // Garmin writes 0 for an activity without a score.
-      trainingStressScore: keepInRange(outcome.trainingStressScore, Number.MIN_VALUE, 5000),
+      trainingStressScore: getValueIfInRange(outcome.trainingStressScore, Number.MIN_VALUE, 5000),
     });
     assertActivityCount(result.activities.length);
   }

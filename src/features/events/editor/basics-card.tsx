@@ -30,7 +30,7 @@ export function BasicsCard({ today }: { today: LocalDate }): ReactNode {
     name: ['raceType', 'eventDate', 'baselines'],
   });
   const [isTypeChosen, setIsTypeChosen] = useState(false);
-  // A new form holds Custom with no sport, which would read as an answer.
+  // A new form defaults to `custom` with no baselines, and shows the placeholder until either changes.
   const shownType = isTypeChosen || baselines.length > 0 ? raceType : null;
   const setSheet = useSetSheet();
 

@@ -1,6 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { getFreshnessBand } from '../../../domain/fitness/freshness';
-import { suggestTaper, type SuggestedTaper } from '../../../domain/forecast/suggest-taper';
+import {
+  DEFAULT_TARGET_FRESHNESS,
+  suggestTaper,
+  type SuggestedTaper,
+} from '../../../domain/forecast/suggest-taper';
 import { NUMBER_FIELDS } from '../../../domain/input/number-fields';
 import type { TargetFreshness } from '../../../domain/review/race-review';
 import { formatSigned } from '../../../domain/text/format-quantity';
@@ -20,12 +24,12 @@ function explainSuggestion(
   const taper = `${taperDays} days at ${reductionPct}% less`;
   const estimate = `${formatSigned(freshness)} points`;
   if (getFreshnessBand(freshness) !== 'fresh') {
-    return `No usual taper for this race gets you into the fresh band. The nearest is ${taper}, at about ${estimate}.`;
+    return `No usual taper for this race gets you into the fresh band. The nearest is ${taper}, at an estimated ${estimate}.`;
   }
-  const reason = `${taper} should get you to the start fresh, at about ${estimate}, while keeping the most fitness.`;
-  return target
-    ? `${reason} It aims for the ${formatSigned(target.points)} of your best race, ${target.eventName}.`
-    : reason;
+  const goal = target
+    ? `the ${formatSigned(target.points)} of your best race, ${target.eventName}`
+    : `the ideal ${formatSigned(DEFAULT_TARGET_FRESHNESS)}`;
+  return `${taper} gives an estimated ${estimate} on race morning. No usual taper gets closer to ${goal}.`;
 }
 
 /** The taper card's heading, with its suggestion and the reason for it. */

@@ -28,17 +28,17 @@ function concatChunks(chunks: readonly Uint8Array[]): Uint8Array {
   return bytes;
 }
 
-/** Streams `bytes`, since an archive's declared sizes can be false. `push` returns total output. */
+/** Streams `bytes`, since an archive's declared sizes can be false. `pushChunk` returns total output. */
 async function pushChunks(
   bytes: Uint8Array,
-  push: (chunk: Uint8Array, isFinal: boolean, offset: number) => number,
+  pushChunk: (chunk: Uint8Array, isFinal: boolean, offset: number) => number,
   options: ParseOptions,
 ): Promise<void> {
   let nextYieldByteCount = BYTES_PER_YIELD;
   for (let offset = 0; offset < bytes.length; offset += INPUT_CHUNK_BYTES) {
     const endOffset = offset + INPUT_CHUNK_BYTES;
     const isFinal = endOffset >= bytes.length;
-    const byteCount = offset + push(bytes.subarray(offset, endOffset), isFinal, offset);
+    const byteCount = offset + pushChunk(bytes.subarray(offset, endOffset), isFinal, offset);
     if (byteCount >= nextYieldByteCount) {
       nextYieldByteCount = byteCount + BYTES_PER_YIELD;
       await yieldToEventLoop(options);
@@ -67,14 +67,14 @@ export async function decompressGzip(
   stream.onmember = () => {
     lastMemberOffset = byteCount;
   };
-  const push = (chunk: Uint8Array, isFinal: boolean, offset: number): number => {
+  const pushChunk = (chunk: Uint8Array, isFinal: boolean, offset: number): number => {
     // fflate copies all pending input on each push, which is quadratic for an endless header.
     if (offset > 2 * byteCount + MAX_GZIP_OVERHEAD_BYTES) throw createDamagedFileError('gzip');
     stream.push(chunk, isFinal);
     return byteCount;
   };
   try {
-    await pushChunks(bytes, push, options);
+    await pushChunks(bytes, pushChunk, options);
   } catch (error) {
     throw error instanceof ActivityFileError ? error : createDamagedFileError('gzip');
   }
@@ -113,13 +113,13 @@ export async function decompressZip(
     file.start();
   });
   stream.register(UnzipInflate);
-  const push = (chunk: Uint8Array, isFinal: boolean): number => {
+  const pushChunk = (chunk: Uint8Array, isFinal: boolean): number => {
     stream.push(chunk, isFinal);
     return byteCount;
   };
   try {
     assertDeclaredSize(bytes);
-    await pushChunks(bytes, push, options);
+    await pushChunks(bytes, pushChunk, options);
   } catch (error) {
     throw error instanceof ActivityFileError ? error : createDamagedFileError('zip');
   }
