@@ -108,11 +108,12 @@ test.each([
   ).toBe(expected);
 });
 
-test('lists a plan start as a restart only when it follows an incomplete log', () => {
-  const listRestarts = (sessions) =>
-    listRestartDates({ log: buildTrainingLog(sessions), events: [EVENT] }, TODAY);
+test.each([
+  ['a restart after an incomplete log', buildDailySessions(2, 30), [TODAY]],
+  ['no restart after a complete log', buildDailySessions(42, 120), []],
+  ['no restart where the series begins', [], []],
+])('lists %s', (_, sessions, expectedDates) => {
+  const history = { log: buildTrainingLog(sessions), events: [EVENT] };
 
-  expect(listRestarts(buildDailySessions(2, 30))).toEqual([TODAY]);
-  expect(listRestarts(buildDailySessions(42, 120))).toEqual([]);
-  expect(listRestarts([])).toEqual([]);
+  expect(listRestartDates(history, TODAY)).toEqual(expectedDates);
 });
